@@ -1,0 +1,14 @@
+export * from './days';
+export * from './errors';
+export * from './limits';
+export * from './records';
+export * from './replies';
+export * from './schemas/affiliations';
+export * from './schemas/alertPrefs';
+export * from './schemas/auth';
+export * from './schemas/events';
+export * as fields from './schemas/fields';
+export * from './schemas/geofences';
+export * from './schemas/users';
+export * from './text';
+export * from './typedInput';
