@@ -1,0 +1,36 @@
+import { sql, type Expression, type SqlBool } from 'kysely';
+
+const MAX_ROWS_PER_STATEMENT = 500;
+
+/** `column in (values)`. PostgreSQL refuses an empty list. */
+export const among = (
+  column: string,
+  values: readonly string[],
+): Expression<SqlBool> =>
+  values.length === 0
+    ? sql`1 = 0`
+    : sql`${sql.ref(column)} in (${sql.join(values)})`;
+
+/** Splits rows to stay within the engines' limits on parameters. Gives nothing for no rows. */
+export function* chunks<Row>(
+  rows: readonly Row[],
+  size = MAX_ROWS_PER_STATEMENT,
+) {
+  for (let start = 0; start < rows.length; start += size) {
+    yield rows.slice(start, start + size);
+  }
+}
+
+export function groupBy<Row>(
+  rows: readonly Row[],
+  keyOf: (row: Row) => string,
+) {
+  const groups = new Map<string, Row[]>();
+  for (const row of rows) {
+    const key = keyOf(row);
+    const group = groups.get(key) ?? [];
+    group.push(row);
+    groups.set(key, group);
+  }
+  return groups;
+}

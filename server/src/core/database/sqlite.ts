@@ -1,0 +1,72 @@
+import { closeSync, existsSync, mkdirSync, openSync } from 'node:fs';
+import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import Sqlite from 'better-sqlite3';
+import { sql, SqliteDialect } from 'kysely';
+import type { Engine } from './engine';
+
+const LOCK_WAIT_MS = 5000;
+const MAX_CACHED_STATEMENTS = 500;
+const OUTAGE =
+  /^SQLITE_(FULL|IOERR|BUSY|LOCKED|CANTOPEN|READONLY|NOMEM|PROTOCOL)/;
+
+export const databaseFile = (dataDir: string) =>
+  join(dataDir, 'geofence.sqlite');
+
+export function sqliteEngine(dataDir: string): Engine {
+  const file = databaseFile(dataDir);
+  if (!existsSync(file)) {
+    // The file holds phone numbers and the signing secret.
+    mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+    closeSync(openSync(file, 'a', 0o600));
+  }
+  const sqlite = new Sqlite(file, { timeout: LOCK_WAIT_MS });
+  // In WAL mode the default would not sync at each commit.
+  sqlite.pragma('synchronous = FULL');
+
+  return {
+    dialect: new SqliteDialect({
+      database: {
+        prepare: statementCache(sqlite),
+        close: () => sqlite.close(),
+      },
+    }),
+    begin: sql`begin immediate`,
+    textType: sql`text`,
+    serialKeyType: sql`integer primary key`,
+    afterMigration: () => switchToWal(sqlite),
+    isOutage: error => OUTAGE.test(sqliteCode(error)),
+  };
+}
+
+// By name, since the native module outlives the classes it was first loaded with.
+const sqliteCode = (error: unknown) =>
+  String((error as { code?: unknown } | undefined)?.code);
+
+function statementCache(sqlite: Sqlite.Database) {
+  const statements = new Map<string, Sqlite.Statement>();
+  return (text: string) => {
+    let statement = statements.get(text);
+    if (!statement) {
+      if (statements.size >= MAX_CACHED_STATEMENTS) {
+        statements.clear();
+      }
+      statement = sqlite.prepare(text);
+      statements.set(text, statement);
+    }
+    return statement;
+  };
+}
+
+/** SQLite does not wait for this lock when two processes start together. */
+async function switchToWal(sqlite: Sqlite.Database, triesLeft = 50) {
+  try {
+    sqlite.pragma('journal_mode = WAL');
+  } catch (error) {
+    if (sqliteCode(error) !== 'SQLITE_BUSY' || triesLeft === 0) {
+      throw error;
+    }
+    await sleep(100);
+    await switchToWal(sqlite, triesLeft - 1);
+  }
+}
