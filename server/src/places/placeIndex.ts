@@ -62,9 +62,5 @@ export function openPlaceIndex(file: string) {
       }
       return [...found.values()];
     },
-
-    close() {
-      index.close();
-    },
   };
 }
