@@ -1,0 +1,43 @@
+import type {
+  Page,
+  UserDetail,
+  UserInput,
+  UserSearch,
+} from '@geofence/contract';
+import {
+  NEVER_REUSED,
+  pagedBy,
+  saveRequest,
+  type Saving,
+} from './endpointParts';
+import { serverCache } from './serverCache';
+
+export const {
+  useUsersInfiniteQuery,
+  useUserQuery,
+  useSaveUserMutation,
+  useDeleteUserMutation,
+} = serverCache.injectEndpoints({
+  endpoints: build => ({
+    users: build.infiniteQuery<
+      Page<UserDetail>,
+      Omit<UserSearch, 'cursor'>,
+      string
+    >({
+      ...pagedBy('/users'),
+      providesTags: ['User'],
+    }),
+    user: build.query<UserDetail, string>({
+      ...NEVER_REUSED,
+      query: id => ({ url: `/users/${id}` }),
+    }),
+    saveUser: build.mutation<UserDetail, Saving<UserInput>>({
+      query: saving => saveRequest('/users', saving),
+      invalidatesTags: ['User', 'Affiliation'],
+    }),
+    deleteUser: build.mutation<void, string>({
+      query: id => ({ method: 'DELETE', url: `/users/${id}` }),
+      invalidatesTags: ['User', 'Affiliation'],
+    }),
+  }),
+});

@@ -1,0 +1,42 @@
+import type { Page } from '@geofence/contract';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import type { Query } from '../components/states/Loaded';
+import { useLiveRefresh } from './useLiveRefresh';
+
+export interface PagedQuery<Item> extends Query<{ pages: Page<Item>[] }> {
+  hasNextPage: boolean;
+  fetchNextPage(): unknown;
+}
+
+// A reload fetches every page again, which is not worth it for someone reading far down.
+const MAX_LIVE_PAGES = 4;
+
+/** The rows of a paged query, kept up to date, and a way to ask for the next page. */
+export function usePages<Item>(query: PagedQuery<Item>) {
+  const { currentData, isFetching, hasNextPage, fetchNextPage, refetch } =
+    query;
+  const pages = currentData?.pages;
+  const items = useMemo(
+    () => pages?.flatMap(page => page.items) ?? [],
+    [pages],
+  );
+
+  const isLive = useRef(true);
+  useEffect(() => {
+    isLive.current = (pages?.length ?? 0) <= MAX_LIVE_PAGES;
+  }, [pages]);
+  useLiveRefresh(useCallback(() => isLive.current && refetch(), [refetch]));
+
+  // A page asked for during a reload would be dropped, so the wish waits for it to end.
+  const [wantedAfter, setWantedAfter] = useState<number>();
+  useEffect(() => {
+    if (wantedAfter !== undefined && !isFetching) {
+      setWantedAfter(undefined);
+      if (hasNextPage && wantedAfter === pages?.length) {
+        fetchNextPage();
+      }
+    }
+  }, [wantedAfter, pages, isFetching, hasNextPage, fetchNextPage]);
+
+  return { items, loadMore: () => setWantedAfter(pages?.length) };
+}
