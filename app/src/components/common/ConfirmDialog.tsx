@@ -13,6 +13,7 @@ interface Props {
   cancelLabel?: string;
   onConfirm(): void;
   onCancel(): void;
+  harmless?: boolean;
   busy?: boolean;
   /** Why the last confirmation did not go through. */
   error?: string;
@@ -47,7 +48,7 @@ export function ConfirmDialog(props: Props) {
               onPress={props.onCancel}
             />
             <Button
-              variant="danger"
+              variant={props.harmless ? 'filled' : 'danger'}
               label={props.confirmLabel}
               busy={props.busy}
               onPress={props.onConfirm}

@@ -10,6 +10,8 @@ interface Props {
   icon: IconName;
   /** An icon only, for a header or a row. */
   compact?: boolean;
+  /** Nothing is lost, so the buttons are not red. */
+  harmless?: boolean;
   title: string;
   message: string;
   confirmLabel: string;
@@ -43,7 +45,7 @@ export function ConfirmedButton({
       {compact ? (
         <IconButton {...button} />
       ) : (
-        <Button {...button} variant="danger" />
+        <Button {...button} variant={dialog.harmless ? 'outlined' : 'danger'} />
       )}
       <ConfirmDialog
         {...dialog}

@@ -15,6 +15,7 @@ export function Row({ spread, style, ...view }: Props) {
 
 const styles = StyleSheet.create({
   row: {
+    maxWidth: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

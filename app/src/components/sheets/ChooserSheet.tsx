@@ -46,6 +46,7 @@ export function ChooserSheet({ title, query, onClose, ...list }: Props) {
             options={list.options.filter(option =>
               searchForm(option.title).includes(term),
             )}
+            empty={term ? undefined : list.empty}
             onChoose={choose}
           />
         )}

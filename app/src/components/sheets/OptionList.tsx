@@ -4,7 +4,7 @@ import { spacing } from '../../theme';
 import { Icon } from '../common/Icon';
 import { SearchField } from '../forms/SearchField';
 import { ListRow } from '../layout/ListRow';
-import { StateMessage } from '../states/StateMessage';
+import { StateMessage, type StateMessageProps } from '../states/StateMessage';
 
 export interface Option {
   /** Undefined for "all", which lifts a filter. */
@@ -19,7 +19,17 @@ export interface OptionListProps {
   onChoose(id: Option['id']): void;
   multiple?: boolean;
   onEndReached?(): void;
+  /** Shown when there is nothing to choose from. By default it speaks of the search. */
+  empty?: StateMessageProps;
 }
+
+export const optionOf = ({
+  id,
+  name,
+}: {
+  id: string;
+  name: string;
+}): Option => ({ id, title: name });
 
 const MARKS = {
   radio: { on: 'radiobox-marked', off: 'radiobox-blank' },
@@ -63,6 +73,7 @@ export function OptionList(props: OptionListProps) {
           icon="magnify"
           title={t('common.search.noMatch')}
           message={t('common.search.noMatchHint')}
+          {...props.empty}
         />
       }
     />

@@ -60,7 +60,6 @@ export default {
   member: {
     newTitle: 'New member',
     editTitle: 'Edit member',
-    person: 'Person',
     phoneChangeHint: 'Changing the number signs this person out.',
     role: 'Role',
     roles: { member: 'Member', admin: 'Admin' },
@@ -73,8 +72,7 @@ export default {
     geofences: 'Geofences',
     noGeofences: 'None assigned, so nothing is monitored',
     moreGeofences: '{{names}} and {{count}} more',
-    nothingToAssign: 'No geofences yet',
-    nothingToAssignHint:
+    nothingToAssign:
       'Save this member, add a geofence on the Geofences tab, then assign it here.',
     activeHint: 'An inactive person cannot sign in and is not monitored.',
     saveAndAdd: 'Save and add another',
@@ -95,7 +93,7 @@ export default {
   geofence: {
     newTitle: 'New geofence',
     editTitle: 'Edit geofence',
-    centre: 'Centre',
+    area: 'Area',
     search: 'Address search',
     searchPlaceholder: 'Town or coordinates',
     searchHint: 'Finds towns, not streets. Drag the pin to the exact spot.',
@@ -115,14 +113,13 @@ export default {
   history: {
     title: 'Event history',
     dates: 'Dates',
-    member: 'Member',
-    geofence: 'Geofence',
-    allAffiliations: 'All affiliations',
-    allMembers: 'All members',
-    allGeofences: 'All geofences',
-    oneAffiliation: 'One affiliation',
-    oneMember: 'One member',
-    oneGeofence: 'One geofence',
+    affiliation: {
+      label: 'Affiliation',
+      all: 'All affiliations',
+      one: 'One affiliation',
+    },
+    member: { label: 'Member', all: 'All members', one: 'One member' },
+    geofence: { label: 'Geofence', all: 'All geofences', one: 'One geofence' },
     lastDays: 'Last {{count}} days',
     range: '{{from}} – {{to}}',
     from: 'First day',
@@ -177,6 +174,7 @@ export default {
     invite: 'Invite admin',
     inviteHint:
       'This person will manage {{name}}. No message is sent, so tell them to sign in with this number. An existing admin keeps their name and their other affiliations.',
+    inviteConfirm: 'Invite',
     invited: '{{name}} can now sign in',
     withdraw: 'Remove {{name}}',
     withdrawTitle: 'Remove {{name}} as admin?',
