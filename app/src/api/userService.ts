@@ -15,6 +15,7 @@ import { serverCache } from './serverCache';
 export const {
   useUsersInfiniteQuery,
   useUserQuery,
+  useUserNameQuery,
   useSaveUserMutation,
   useDeleteUserMutation,
 } = serverCache.injectEndpoints({
@@ -30,6 +31,11 @@ export const {
     user: build.query<UserDetail, string>({
       ...NEVER_REUSED,
       query: id => ({ url: `/users/${id}` }),
+    }),
+    userName: build.query<string, string>({
+      query: id => ({ url: `/users/${id}` }),
+      transformResponse: (user: UserDetail) => user.displayName,
+      providesTags: ['User'],
     }),
     saveUser: build.mutation<UserDetail, Saving<UserInput>>({
       query: saving => saveRequest('/users', saving),

@@ -7,11 +7,11 @@ interface Props {
   label: string;
   value: string;
   selected: boolean;
-  sheet(props: { title: string; onClose(): void }): ReactNode;
+  renderSheet(props: { title: string; onClose(): void }): ReactNode;
 }
 
 /** A chip that shows a choice, and opens the sheet that changes it. */
-export function MenuChip({ label, value, selected, sheet }: Props) {
+export function MenuChip({ label, value, selected, renderSheet }: Props) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   return (
@@ -22,7 +22,7 @@ export function MenuChip({ label, value, selected, sheet }: Props) {
         selected={selected}
         onPress={() => setOpen(true)}
       />
-      {open && sheet({ title: label, onClose: () => setOpen(false) })}
+      {open && renderSheet({ title: label, onClose: () => setOpen(false) })}
     </>
   );
 }

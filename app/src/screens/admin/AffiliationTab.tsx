@@ -59,7 +59,7 @@ export function AffiliationTab(props: Props) {
           label={t('console.affiliation.label')}
           value={shown.name}
           selected={false}
-          sheet={sheet => (
+          renderSheet={sheet => (
             <ChooserSheet
               {...sheet}
               query={query}

@@ -57,7 +57,7 @@ export function DatesFilter(props: Props) {
       selected
       label={t('console.history.dates')}
       value={quick?.label ?? dates}
-      sheet={sheet => <DatesSheet {...props} {...sheet} />}
+      renderSheet={sheet => <DatesSheet {...props} {...sheet} />}
     />
   );
 }

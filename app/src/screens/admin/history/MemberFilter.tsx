@@ -1,6 +1,9 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useTranslation } from 'react-i18next';
-import { useUserQuery, useUsersInfiniteQuery } from '../../../api/userService';
+import {
+  useUserNameQuery,
+  useUsersInfiniteQuery,
+} from '../../../api/userService';
 import { MenuChip } from '../../../components/common/MenuChip';
 import {
   OptionList,
@@ -19,17 +22,14 @@ interface Props {
 
 export function MemberFilter(props: Props) {
   const { t } = useTranslation();
-  const { currentData: user } = useUserQuery(props.id ?? skipToken);
+  const { currentData: name } = useUserNameQuery(props.id ?? skipToken);
   return (
     <MenuChip
       label={t('console.history.member.label')}
       // An alert can name someone who has since been deleted or moved away.
-      value={
-        user?.displayName ??
-        t(`console.history.member.${props.id ? 'one' : 'all'}`)
-      }
+      value={name ?? t(`console.history.member.${props.id ? 'one' : 'all'}`)}
       selected={props.id !== undefined}
-      sheet={sheet => <MemberSheet {...props} {...sheet} />}
+      renderSheet={sheet => <MemberSheet {...props} {...sheet} />}
     />
   );
 }

@@ -26,7 +26,7 @@ export function RecordFilter({ kind, query, id, onChoose }: Props) {
         t(`console.history.${kind}.one`)
       }
       selected={id !== undefined}
-      sheet={sheet => (
+      renderSheet={sheet => (
         <ChooserSheet
           {...sheet}
           query={query}

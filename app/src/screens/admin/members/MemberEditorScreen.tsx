@@ -17,6 +17,7 @@ import { FormSwitch } from '../../../components/forms/FormSwitch';
 import { PersonFields } from '../../../components/forms/PersonFields';
 import { Group } from '../../../components/layout/Group';
 import { useEditor } from '../../../hooks/useEditor';
+import { useRuntime } from '../../../hooks/useRuntime';
 import type { AdminProps } from '../../../navigation/routes';
 import { DeleteButton } from '../DeleteButton';
 import { AffiliationField } from './AffiliationField';
@@ -40,6 +41,7 @@ export function MemberEditorScreen({ route }: AdminProps<'MemberEditor'>) {
 function MemberForm(props: { affiliationId: string; user?: UserDetail }) {
   const { t } = useTranslation();
   const { affiliationId, user } = props;
+  const { store, refresh } = useRuntime();
   const [saveUser] = useSaveUserMutation();
   const [deleteUser] = useDeleteUserMutation();
   const { form, control, submit, leave, status } = useEditor(
@@ -54,6 +56,10 @@ function MemberForm(props: { affiliationId: string; user?: UserDetail }) {
       const saved = await saveUser({ id: user?.id, data }).unwrap();
       showToast(t('console.saved', { name: saved.displayName }));
       next();
+      if (saved.id === store.getState().session.user?.id) {
+        // An admin may just have changed their own role.
+        void refresh();
+      }
     });
   const save = saveThen(leave);
 
