@@ -86,7 +86,7 @@ function* checkResources(kotlin: string, adapters: string) {
       name => `drawable/${name}`,
     ),
   ];
-  yield* missingFrom(defined, [...new Set(used)], 'res/');
+  yield* missingFrom(defined, used, 'res/');
 }
 
 export const checkAndroidProject: Check = function* () {

@@ -40,7 +40,7 @@ function* checkProjectFile() {
   );
   yield* missingFrom(
     Object.values(objects).flatMap(Object.keys),
-    [...new Set(ids)],
+    ids,
     'The project',
   );
 

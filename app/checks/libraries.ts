@@ -57,9 +57,7 @@ export function* unlinkedAmong(sources: string[]) {
   );
   yield* missingFrom(
     ['react-native', ...nativeLibraries()],
-    [...new Set(bundled)].filter(name =>
-      existsSync(inPackages(name, 'android')),
-    ),
+    bundled.filter(name => existsSync(inPackages(name, 'android'))),
     'app/package.json',
   );
 }

@@ -24,7 +24,7 @@ export function* missingFrom(
   wanted: string[],
   where: string,
 ) {
-  for (const item of wanted.filter(each => !found.includes(each))) {
+  for (const item of new Set(wanted.filter(each => !found.includes(each)))) {
     yield `${where} lacks ${item}`;
   }
 }

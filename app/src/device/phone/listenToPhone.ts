@@ -14,7 +14,8 @@ import { collectLaunchTap, listenForTaps } from './notifications/taps';
 import { logFailure } from './relay';
 
 async function onHeadlessEvent({ name, params }: HeadlessEvent) {
-  headless.current = true;
+  // An event can be overtaken by the user opening the app.
+  headless.current = AppState.currentState !== 'active';
   if (name === 'geofence') {
     await reportGeofenceEvent(params as GeofenceEvent);
   } else if (name === 'boot') {
