@@ -3,7 +3,7 @@ import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import type { Query } from '../components/states/Loaded';
 import { useLiveRefresh } from './useLiveRefresh';
 
-export interface PagedQuery<Item> extends Query<{ pages: Page<Item>[] }> {
+interface PagedQuery<Item> extends Query<{ pages: Page<Item>[] }> {
   hasNextPage: boolean;
   fetchNextPage(): unknown;
 }
@@ -11,7 +11,9 @@ export interface PagedQuery<Item> extends Query<{ pages: Page<Item>[] }> {
 // A reload fetches every page again, which is not worth it for someone reading far down.
 const MAX_LIVE_PAGES = 4;
 
-/** The rows of a paged query, kept up to date, and a way to ask for the next page. */
+export type Pages<Item> = ReturnType<typeof usePages<Item>>;
+
+/** The rows of a paged query, kept up to date. Call it in the component that starts the query. */
 export function usePages<Item>(query: PagedQuery<Item>) {
   const { currentData, isFetching, hasNextPage, fetchNextPage, refetch } =
     query;
@@ -38,5 +40,5 @@ export function usePages<Item>(query: PagedQuery<Item>) {
     }
   }, [wantedAfter, pages, isFetching, hasNextPage, fetchNextPage]);
 
-  return { items, loadMore: () => setWantedAfter(pages?.length) };
+  return { query, items, loadMore: () => setWantedAfter(pages?.length) };
 }

@@ -6,6 +6,7 @@ import {
   type EventFilter,
 } from '../../api/eventService';
 import { useDates } from '../../hooks/useDates';
+import { usePages } from '../../hooks/usePages';
 import { useRuntime } from '../../hooks/useRuntime';
 import { spacing } from '../../theme';
 import { SectionTitle } from '../common/SectionTitle';
@@ -28,6 +29,7 @@ export function EventList({ filter, empty, own = false }: Props) {
     { ...filter, timeZone },
     { refetchOnMountOrArgChange: true },
   );
+  const pages = usePages(query);
 
   function renderRow(event: CrossingEvent, previous?: CrossingEvent) {
     const day = dayOf(event.occurredAt);
@@ -46,7 +48,7 @@ export function EventList({ filter, empty, own = false }: Props) {
       // A new filter starts at the top.
       key={JSON.stringify(filter)}
       testID="event-list"
-      query={query}
+      pages={pages}
       empty={empty}
       keyExtractor={event => `${event.userId} ${event.id}`}
       renderRow={renderRow}

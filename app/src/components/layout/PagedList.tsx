@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePages, type PagedQuery } from '../../hooks/usePages';
+import type { Pages } from '../../hooks/usePages';
 import { Button } from '../common/Button';
 import { Loaded } from '../states/Loaded';
 import { CardList, type CardListProps } from './CardList';
@@ -9,14 +9,14 @@ interface Props<Item> extends Omit<
   CardListProps<Item>,
   'query' | 'data' | 'renderItem'
 > {
-  query: PagedQuery<Item>;
+  pages: Pages<Item>;
   renderRow(item: Item, previous: Item | undefined): ReactElement;
 }
 
 /** A list that loads its next page as the end comes into view. */
-export function PagedList<Item>({ query, renderRow, ...list }: Props<Item>) {
+export function PagedList<Item>({ pages, renderRow, ...list }: Props<Item>) {
   const { t } = useTranslation();
-  const { items, loadMore } = usePages(query);
+  const { query, items, loadMore } = pages;
   // For a page that failed, and for people who do not scroll with a finger.
   const more = (
     <Button

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useUsersInfiniteQuery } from '../../../api/userService';
 import { SearchField } from '../../../components/forms/SearchField';
 import { PagedList } from '../../../components/layout/PagedList';
+import { usePages } from '../../../hooks/usePages';
 import { useSearch } from '../../../hooks/useSearch';
 import type { TabProps } from '../../../navigation/routes';
 import { AffiliationTab } from '../AffiliationTab';
@@ -50,7 +51,7 @@ function MemberList({ edit, ...search }: ListProps) {
     <PagedList
       underAddButton
       testID="member-list"
-      query={useUsersInfiniteQuery(search)}
+      pages={usePages(useUsersInfiniteQuery(search))}
       keyExtractor={user => user.id}
       renderRow={user => (
         <MemberCard user={user} onPress={edit && (() => edit(user.id))} />
