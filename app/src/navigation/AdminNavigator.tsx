@@ -15,6 +15,14 @@ import type { AdminStack, ConsoleTabs } from './routes';
 const Stack = createNativeStackNavigator<AdminStack>();
 const Tabs = createTabs<ConsoleTabs>();
 
+const TABS = {
+  Home: { label: 'home', icon: 'view-dashboard-outline' },
+  History: { label: 'history', icon: 'history' },
+  Members: { label: 'members', icon: 'account-multiple-outline' },
+  Geofences: { label: 'geofences', icon: 'map-marker-radius-outline' },
+  AlertSettings: { label: 'settings', icon: 'bell-cog-outline' },
+} as const;
+
 export function AdminNavigator() {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
@@ -30,44 +38,17 @@ function Console() {
   const { t } = useTranslation();
   useAlertTaps();
   return (
-    <Tabs.Navigator>
-      <Tabs.Screen
-        name="Home"
-        component={HomeScreen}
-        options={{
-          title: t('console.tabs.home'),
-          icon: 'view-dashboard-outline',
-        }}
-      />
-      <Tabs.Screen
-        name="History"
-        component={HistoryScreen}
-        options={{ title: t('console.tabs.history'), icon: 'history' }}
-      />
-      <Tabs.Screen
-        name="Members"
-        component={MembersScreen}
-        options={{
-          title: t('console.tabs.members'),
-          icon: 'account-multiple-outline',
-        }}
-      />
-      <Tabs.Screen
-        name="Geofences"
-        component={GeofencesScreen}
-        options={{
-          title: t('console.tabs.geofences'),
-          icon: 'map-marker-radius-outline',
-        }}
-      />
-      <Tabs.Screen
-        name="AlertSettings"
-        component={AlertSettingsScreen}
-        options={{
-          title: t('console.tabs.settings'),
-          icon: 'bell-cog-outline',
-        }}
-      />
+    <Tabs.Navigator
+      screenOptions={({ route }) => ({
+        title: t(`console.tabs.${TABS[route.name].label}`),
+        icon: TABS[route.name].icon,
+      })}
+    >
+      <Tabs.Screen name="Home" component={HomeScreen} />
+      <Tabs.Screen name="History" component={HistoryScreen} />
+      <Tabs.Screen name="Members" component={MembersScreen} />
+      <Tabs.Screen name="Geofences" component={GeofencesScreen} />
+      <Tabs.Screen name="AlertSettings" component={AlertSettingsScreen} />
     </Tabs.Navigator>
   );
 }

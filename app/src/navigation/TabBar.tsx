@@ -35,6 +35,7 @@ export function TabBar({ tabs }: Props) {
                 variant="caption"
                 color={ink}
                 numberOfLines={1}
+                adjustsFontSizeToFit
                 maxFontSizeMultiplier={1.15}
               >
                 {title}
@@ -56,8 +57,7 @@ const useStyles = themedStyles(colors => ({
   },
   tabs: { ...column, flexDirection: 'row' },
   tab: {
-    flexGrow: 1,
-    flexShrink: 1,
+    flex: 1,
     alignItems: 'center',
     gap: 2,
     paddingTop: spacing.sm,

@@ -43,16 +43,31 @@ const dark: Colors = {
 
 export const palettes = { light, dark };
 
-/** What a badge, banner or stripe means. Ink on tint reads the same in both themes. */
+/** What a badge, banner or stripe means. Text is `ink` on `tint`, or `tint` on `deep` where that would glare. */
 export const tones = {
-  success: { ink: '#047857', tint: '#D1FAE5', accent: 'success' },
-  warning: { ink: '#9A3412', tint: '#FED7AA', accent: 'warning' },
-  error: { ink: '#B91C1C', tint: '#FEE2E2', accent: 'error' },
-  info: { ink: '#1D4ED8', tint: '#DBEAFE', accent: 'primary' },
-  neutral: { ink: '#334155', tint: '#E2E8F0', accent: 'outline' },
+  success: {
+    ink: '#047857',
+    tint: '#D1FAE5',
+    deep: '#064E3B',
+    accent: 'success',
+  },
+  warning: {
+    ink: '#9A3412',
+    tint: '#FED7AA',
+    deep: '#4A2B0A',
+    accent: 'warning',
+  },
+  error: { ink: '#B91C1C', tint: '#FEE2E2', deep: '#450A0A', accent: 'error' },
+  info: { ink: '#1D4ED8', tint: '#DBEAFE', deep: '#172554', accent: 'primary' },
+  neutral: {
+    ink: '#334155',
+    tint: '#E2E8F0',
+    deep: '#334155',
+    accent: 'outline',
+  },
 } as const satisfies Record<
   string,
-  { ink: string; tint: string; accent: ColorName }
+  { ink: string; tint: string; deep: string; accent: ColorName }
 >;
 
 export type Tone = keyof typeof tones;

@@ -13,7 +13,7 @@ export function Badge({ label, tone, icon }: Props) {
   const { ink, tint } = tones[tone];
   return (
     <View style={[styles.badge, { backgroundColor: tint }]}>
-      {icon && <Icon name={icon} size={14} tone={tone} />}
+      {icon && <Icon name={icon} size={14} ink={ink} />}
       <AppText variant="badge" style={{ color: ink }}>
         {label}
       </AppText>

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { radii, spacing, tones, type Tone } from '../../theme';
+import { radii, spacing, tones, useScheme, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -21,13 +21,16 @@ interface Props {
 }
 
 export function Banner({ tone, title, message, icon, action }: Props) {
-  const { ink, tint } = tones[tone];
+  const isDark = useScheme() === 'dark';
+  const { tint, deep } = tones[tone];
+  const [ink, ground] = isDark ? [tint, deep] : [tones[tone].ink, tint];
   return (
     <View
       role={tone === 'error' || tone === 'warning' ? 'alert' : undefined}
-      style={[styles.banner, { backgroundColor: tint }]}
+      aria-live="polite"
+      style={[styles.banner, { backgroundColor: ground }]}
     >
-      <Icon name={icon ?? ICONS[tone]} size={20} tone={tone} />
+      <Icon name={icon ?? ICONS[tone]} size={20} ink={ink} />
       <View style={styles.words}>
         {title ? (
           <AppText variant="label" style={{ color: ink }}>

@@ -32,6 +32,7 @@ export function Chip({ label, selected, onPress, icon, menuLabel }: Props) {
         variant="label"
         color={ink}
         numberOfLines={1}
+        maxFontSizeMultiplier={1.5}
         style={styles.label}
       >
         {label}

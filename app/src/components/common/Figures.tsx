@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { spacing, themedStyles, type ColorName } from '../../theme';
+import { themedStyles, type ColorName } from '../../theme';
 import { AppText } from './AppText';
 
 interface Props {
@@ -27,6 +27,7 @@ export function Figures({ items, onHero }: Props) {
           <AppText
             variant={onHero ? 'section' : 'screen'}
             color={onHero ? 'onHero' : color}
+            maxFontSizeMultiplier={1.5}
             centred
           >
             {value}
@@ -34,6 +35,7 @@ export function Figures({ items, onHero }: Props) {
           <AppText
             variant="overline"
             color={onHero ? 'onHeroSecondary' : 'secondaryText'}
+            maxFontSizeMultiplier={1.25}
             centred
           >
             {label}
@@ -45,13 +47,8 @@ export function Figures({ items, onHero }: Props) {
 }
 
 const useStyles = themedStyles(colors => ({
-  row: {
-    alignSelf: 'stretch',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    rowGap: spacing.md,
-  },
-  figure: { flexGrow: 1, minWidth: '33%', paddingHorizontal: spacing.xs },
+  row: { alignSelf: 'stretch', flexDirection: 'row' },
+  figure: { flex: 1, paddingHorizontal: 2 },
   divided: { borderLeftWidth: 1, borderColor: colors.border },
   dividedOnHero: { borderLeftWidth: 1, borderColor: colors.heroRaised },
 }));

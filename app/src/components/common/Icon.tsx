@@ -1,6 +1,6 @@
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
 import type { ComponentProps } from 'react';
-import { tones, useColors, type ColorName, type Tone } from '../../theme';
+import { useColors, type ColorName } from '../../theme';
 
 export type IconName = ComponentProps<typeof MaterialDesignIcons>['name'];
 
@@ -8,24 +8,19 @@ interface Props {
   name: IconName;
   size?: number;
   color?: ColorName;
-  /** For an icon that sits on a tone's tint. */
-  tone?: Tone;
+  /** One of a tone's colours, in place of `color`. */
+  ink?: string;
 }
 
 /** Hidden from screen readers: the words beside it, or its control's label, carry the meaning. */
-export function Icon({
-  name,
-  size = 24,
-  color = 'secondaryText',
-  tone,
-}: Props) {
+export function Icon({ name, size = 24, color = 'secondaryText', ink }: Props) {
   const colors = useColors();
   return (
     <MaterialDesignIcons
       aria-hidden
       name={name}
       size={size}
-      color={tone ? tones[tone].ink : colors[color]}
+      color={ink ?? colors[color]}
     />
   );
 }

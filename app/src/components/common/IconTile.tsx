@@ -12,7 +12,7 @@ export function IconTile({ name, tone = 'info', size = sizes.touch }: Props) {
   const shape = { width: size, height: size, borderRadius: size * 0.28 };
   return (
     <View style={[styles.tile, shape, { backgroundColor: tones[tone].tint }]}>
-      <Icon name={name} tone={tone} size={Math.round(size * 0.55)} />
+      <Icon name={name} ink={tones[tone].ink} size={Math.round(size * 0.55)} />
     </View>
   );
 }

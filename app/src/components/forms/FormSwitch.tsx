@@ -25,7 +25,7 @@ export function FormSwitch<Values extends FieldValues, Output>({
       error={fieldState.error?.message}
       trailing={
         <Switch
-          aria-label={label}
+          accessibilityLabel={label}
           value={field.value}
           onValueChange={field.onChange}
           trackColor={{ true: colors.primary, false: colors.outline }}

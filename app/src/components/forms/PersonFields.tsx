@@ -2,6 +2,7 @@ import type { PersonInput } from '@geofence/contract';
 import type { Control, Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormField } from './FormField';
+import { NameField } from './NameField';
 
 interface Props<Values extends PersonInput, Output> {
   control: Control<Values, unknown, Output>;
@@ -16,26 +17,21 @@ export function PersonFields<Values extends PersonInput, Output>({
   onSubmit,
 }: Props<Values, Output>) {
   const { t } = useTranslation();
-  // Autofill would offer the admin's own details.
-  const shared = {
-    control,
-    autoComplete: 'off',
-    onSubmitEditing: onSubmit,
-  } as const;
   return (
     <>
-      <FormField
-        {...shared}
+      <NameField
+        control={control}
         name={'displayName' as Path<Values>}
-        label={t('console.name')}
-        autoCapitalize="words"
+        onSubmit={onSubmit}
       />
       <FormField
-        {...shared}
+        control={control}
         name={'phone' as Path<Values>}
         label={t('console.phone')}
         hint={phoneHint ?? t('console.phoneHint')}
         inputMode="tel"
+        autoComplete="off"
+        onSubmitEditing={onSubmit}
       />
     </>
   );

@@ -39,7 +39,11 @@ export function TextField({
         </AppText>
       )}
       <View
-        style={[styles.box, focused && styles.focused, !!error && styles.wrong]}
+        style={[
+          styles.box,
+          focused && styles.focused,
+          !!error && (focused ? styles.focusedWrong : styles.wrong),
+        ]}
       >
         <TextInput
           aria-label={label}
@@ -84,6 +88,10 @@ const useStyles = themedStyles(colors => ({
   focused: {
     borderColor: colors.primary,
     boxShadow: `0 0 0 1px ${colors.primary}`,
+  },
+  focusedWrong: {
+    borderColor: colors.error,
+    boxShadow: `0 0 0 1px ${colors.error}`,
   },
   wrong: { borderColor: colors.error },
   input: {

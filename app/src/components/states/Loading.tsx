@@ -6,7 +6,7 @@ export function Loading() {
   const { t } = useTranslation();
   return (
     <ActivityIndicator
-      aria-label={t('common.loading')}
+      accessibilityLabel={t('common.loading')}
       size="large"
       color={useColors().primary}
       style={styles.spinner}

@@ -8,7 +8,7 @@ export default {
   },
   name: 'Name',
   phone: 'Phone number',
-  phoneHint: 'With its country code, such as +1 202 555 0100.',
+  phoneHint: 'With its country code, such as +1\u00a0202\u00a0555\u00a00100.',
   active: 'Active',
   inactive: 'Inactive',
   delete: 'Delete',
@@ -124,8 +124,7 @@ export default {
     range: '{{from}} – {{to}}',
     from: 'First day',
     to: 'Last day',
-    datesHint:
-      'Write dates as YYYY-MM-DD. A range covers up to {{count}} days.',
+    datesHint: 'As YYYY-MM-DD, up to {{count}} days in all.',
     apply: 'Show these days',
     empty: 'No events',
     emptyHint:

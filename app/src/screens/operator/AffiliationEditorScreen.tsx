@@ -13,7 +13,7 @@ import {
   EditorLoader,
   EditorScreen,
 } from '../../components/forms/EditorScreen';
-import { FormField } from '../../components/forms/FormField';
+import { NameField } from '../../components/forms/NameField';
 import { Group } from '../../components/layout/Group';
 import { Screen } from '../../components/layout/Screen';
 import { useEditor } from '../../hooks/useEditor';
@@ -81,13 +81,11 @@ function AffiliationForm({
       onSave={save}
     >
       <Group>
-        <FormField
+        <NameField
           control={control}
           name="name"
-          label={t('console.name')}
           hint={t('console.operator.nameHint')}
-          autoComplete="off"
-          onSubmitEditing={save}
+          onSubmit={save}
         />
       </Group>
       {affiliation && (

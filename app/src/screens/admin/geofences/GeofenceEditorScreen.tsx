@@ -14,6 +14,7 @@ import {
 import { FieldPair } from '../../../components/forms/FieldPair';
 import { FormField } from '../../../components/forms/FormField';
 import { FormSwitch } from '../../../components/forms/FormSwitch';
+import { NameField } from '../../../components/forms/NameField';
 import { Group } from '../../../components/layout/Group';
 import type { Point } from '../../../device/types';
 import { useEditor } from '../../../hooks/useEditor';
@@ -82,13 +83,7 @@ function GeofenceForm(props: { affiliationId: string; fence?: Geofence }) {
       onSave={save}
     >
       <Group>
-        <FormField
-          control={control}
-          name="name"
-          label={t('console.name')}
-          autoComplete="off"
-          onSubmitEditing={save}
-        />
+        <NameField control={control} name="name" onSubmit={save} />
       </Group>
       <Group title={t('console.geofence.area')}>
         <PlaceSearch onPick={setCentre} />

@@ -39,7 +39,7 @@ export function RadiusField({
         onSubmitEditing={onSubmit}
       />
       <Slider
-        aria-label={t('console.geofence.radiusSlider')}
+        accessibilityLabel={t('console.geofence.radiusSlider')}
         accessibilityValue={{
           min: MIN_RADIUS_M,
           max: MAX_RADIUS_M,
