@@ -1,0 +1,25 @@
+import { v4 as uuid } from 'uuid';
+import { clock } from '../phone/clock';
+import type { Device } from '../types';
+import { createLifecycle } from './lifecycle';
+import { createTray } from './notifications';
+import { permissions } from './permissions';
+import { followOtherTabs, secrets, storage } from './storage';
+
+/** An ordinary browser tab: a whole console, but no geofences. */
+export function createBrowserDevice() {
+  const tray = createTray();
+  followOtherTabs();
+  const device: Device = {
+    clock,
+    lifecycle: createLifecycle(),
+    network: { serverUrl: location.origin },
+    notifications: tray.notifications,
+    permissions,
+    regions: null,
+    secrets,
+    storage,
+    newId: uuid,
+  };
+  return { device, tray };
+}

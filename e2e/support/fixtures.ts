@@ -1,0 +1,73 @@
+import { test as base, expect, type Page } from '@playwright/test';
+import { hostingHook } from '../../server/src/hosting/hostingHook';
+import {
+  startTestServer,
+  type Session,
+  type TestServer,
+  type TestServerOptions,
+} from '../../server/test/startTestServer';
+import { guard } from './guard';
+import { signInAs } from './signIn';
+
+interface Fixtures {
+  serverOptions: TestServerOptions;
+  /** The real server on an empty database, with the browser build and no map tiles. */
+  server: TestServer;
+  /** "Admin A" of "Site A", signed in through the API. */
+  admin: Session;
+  /** A tab with a new simulated phone, showing Sign-in. */
+  openPhone(): Promise<Page>;
+  /** A tab with a new simulated phone, on which this number has signed in. */
+  signIn(phone: string): Promise<Page>;
+  /** The console, on a phone where `admin` has signed in. */
+  app: Page;
+}
+
+export { expect };
+
+export const test = base.extend<Fixtures>({
+  serverOptions: [{}, { option: true }],
+
+  async server({ serverOptions }, use) {
+    const server = await startTestServer({
+      beforeRoutes: hostingHook({
+        webDir: process.env.WEB_DIR,
+        mapTileUrl: '',
+      }),
+      ...serverOptions,
+    });
+    await use(server);
+    await server.stop();
+  },
+
+  // Depends on the server so that tabs close before it stops.
+  async context({ context, server: _server }, use) {
+    const faults = await guard(context);
+    await use(context);
+    await Promise.all(context.pages().map(page => page.close()));
+    expect(faults).toEqual([]);
+  },
+
+  async admin({ server }, use) {
+    const { id } = await server.createAffiliation('Site A');
+    await use(await server.createAdmin(id, { displayName: 'Admin A' }));
+  },
+
+  async openPhone({ context, server }, use) {
+    let count = 0;
+    await use(async () => {
+      const page = await context.newPage();
+      await page.goto(`${server.url}/app/?phone=test${++count}`);
+      return page;
+    });
+  },
+
+  signIn: ({ openPhone }, use) =>
+    use(async phone => {
+      const page = await openPhone();
+      await signInAs(page, phone);
+      return page;
+    }),
+
+  app: async ({ admin, signIn }, use) => use(await signIn(admin.user.phone)),
+});
