@@ -10,7 +10,9 @@ export function isFromThisMachine({ server, headers }: FastifyRequest) {
   const bound = server.addresses();
   return (
     bound.length > 0 &&
-    bound.every(({ address }) => LOOPBACK_ADDRESS.test(address)) &&
+    bound.every(
+      at => typeof at === 'object' && LOOPBACK_ADDRESS.test(at.address),
+    ) &&
     LOOPBACK_HOST.test(headers.host ?? '') &&
     !Object.keys(headers).some(name => FORWARDING_HEADER.test(name))
   );

@@ -4,12 +4,12 @@ const MAX_ROWS_PER_STATEMENT = 500;
 
 /** `column in (values)`. PostgreSQL refuses an empty list. */
 export const among = (
-  column: string,
+  column: string | Expression<string>,
   values: readonly string[],
 ): Expression<SqlBool> =>
   values.length === 0
     ? sql`1 = 0`
-    : sql`${sql.ref(column)} in (${sql.join(values)})`;
+    : sql`${typeof column === 'string' ? sql.ref(column) : column} in (${sql.join(values)})`;
 
 /** Splits rows to stay within the engines' limits on parameters. Gives nothing for no rows. */
 export function* chunks<Row>(
@@ -34,3 +34,7 @@ export function groupBy<Row>(
   }
   return groups;
 }
+
+/** A text column in a form that no index serves, so that the planner takes a better one. */
+export const unindexed = (column: string) =>
+  sql<string>`(${sql.ref(column)} || '')`;

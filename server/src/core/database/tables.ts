@@ -10,6 +10,9 @@ import type { Generated, Kysely } from 'kysely';
 /** Booleans are integers and times are milliseconds, so that both engines read alike. */
 export type Bit = 0 | 1;
 export const bit = (value: boolean): Bit => (value ? 1 : 0);
+/** In an update, undefined leaves a column as it is. */
+export const optionalBit = (value?: boolean) =>
+  value === undefined ? value : bit(value);
 
 export interface Tables {
   settings: { name: string; value: string };

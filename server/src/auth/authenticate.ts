@@ -1,0 +1,109 @@
+import { MINUTE_MS } from '@geofence/contract';
+import type { FastifyRequest } from 'fastify';
+import { batched } from '../core/batched';
+import { among, groupBy } from '../core/database/lists';
+import type { Db } from '../core/database/tables';
+import type { Caller } from '../core/scope';
+import type { Services } from '../core/services';
+import type { Identity, Keys } from './keys';
+import { accountDisabled, isDisabled, unauthenticated } from './refusals';
+
+/** `lastSeenAt` is kept to the minute, so that most requests write nothing. */
+const SEEN_PRECISION_MS = MINUTE_MS;
+
+interface Found {
+  caller: Caller;
+  lastSeenAt: number | null;
+}
+
+export function authenticator(
+  { database, commit, clock, log }: Services,
+  keys: Keys,
+) {
+  const findCaller = batched<Identity, Found>(
+    identities => findCallers(database.db, identities),
+    database.isOutage,
+  );
+  const markSeen = batched(
+    (userIds: string[]) =>
+      commit(async ({ db, now }) => {
+        await db
+          .updateTable('users')
+          .set({ lastSeenAt: now })
+          .where(among('id', userIds))
+          .execute();
+        return userIds;
+      }),
+    database.isOutage,
+  );
+
+  return async ({ headers }: FastifyRequest): Promise<Caller> => {
+    const token = /^Bearer +(\S+)$/i.exec(headers.authorization ?? '')?.[1];
+    if (!token) {
+      throw unauthenticated();
+    }
+    const identity = keys.readAccessToken(token);
+    const { caller, lastSeenAt } = await findCaller(identity);
+    const now = clock.now();
+    if (now >= identity.expiresAt) {
+      throw unauthenticated();
+    }
+    if (now - (lastSeenAt ?? 0) >= SEEN_PRECISION_MS) {
+      // Reads keep working on a full disk.
+      await markSeen(caller.id).catch((error: Error) =>
+        log.warn(`The time of a request was not saved: ${error.message}`),
+      );
+    }
+    return caller;
+  };
+}
+
+async function findCallers(db: Db, identities: Identity[]) {
+  const rows = await db
+    .selectFrom('users')
+    .leftJoin('signIns', 'signIns.userId', 'users.id')
+    .leftJoin('managers', 'managers.userId', 'users.id')
+    .select([
+      'users.id',
+      'users.role',
+      'users.affiliationId',
+      'users.active',
+      'users.deleted',
+      'users.timeZone',
+      'users.lastSeenAt',
+      'signIns.id as signInId',
+      'managers.affiliationId as managedId',
+    ])
+    .where(
+      among(
+        'users.id',
+        identities.map(({ userId }) => userId),
+      ),
+    )
+    .execute();
+  const rowsByUser = groupBy(rows, ({ id }) => id);
+
+  return identities.map(({ userId, signInId }) => {
+    const ofUser = rowsByUser.get(userId) ?? [];
+    if (ofUser.some(isDisabled)) {
+      return accountDisabled();
+    }
+    const ofDevice = ofUser.filter(row => row.signInId === signInId);
+    if (!ofDevice[0]) {
+      return unauthenticated();
+    }
+    const { id, role, affiliationId, timeZone, lastSeenAt } = ofDevice[0];
+    const managedAffiliationIds = ofDevice.flatMap(row => row.managedId ?? []);
+    return {
+      caller: {
+        id,
+        signInId,
+        role,
+        affiliationId,
+        managedAffiliationIds,
+        timeZone,
+      },
+      lastSeenAt,
+    };
+  });
+}

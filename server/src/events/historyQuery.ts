@@ -1,0 +1,114 @@
+import { sql, type Expression, type SqlBool } from 'kysely';
+import { among, unindexed } from '../core/database/lists';
+import type { Db } from '../core/database/tables';
+
+/** `sortAt`, `seq` and `arrival`. */
+export type Position = [number, number, number];
+
+export interface HistoryFilter {
+  /** Undefined for a member, whose own events are theirs wherever they happened. */
+  affiliationIds?: string[];
+  userId?: string;
+  geofenceId?: string;
+  start: number;
+  end: number;
+  before?: Position;
+  count: number;
+}
+
+type Indexed = ['userId' | 'geofenceId' | 'affiliationId', string];
+
+/** Walks one index backwards for each source and merges the heads, so no range is ever sorted. */
+export async function newestEvents(db: Db, filter: HistoryFilter) {
+  const heads = await Promise.all([
+    ...sources(filter).map(source => inPlace(db, filter, source).execute()),
+    displaced(db, filter).execute(),
+  ]);
+  const arrivals = heads
+    .flat()
+    .sort(
+      (a, b) => b.sortAt - a.sortAt || b.seq - a.seq || b.arrival - a.arrival,
+    )
+    .slice(0, filter.count)
+    .map(({ arrival }) => arrival);
+  if (arrivals.length === 0) {
+    return [];
+  }
+  const rows = await db
+    .selectFrom('events')
+    .innerJoin('users', 'users.id', 'events.userId')
+    .innerJoin('geofences', 'geofences.id', 'events.geofenceId')
+    .selectAll('events')
+    .select([
+      'users.displayName as memberName',
+      'geofences.name as geofenceName',
+    ])
+    .where('arrival', 'in', arrivals)
+    .execute();
+  return rows.sort(
+    (a, b) => arrivals.indexOf(a.arrival) - arrivals.indexOf(b.arrival),
+  );
+}
+
+/** The narrowest index that the filter allows. */
+function sources({
+  userId,
+  geofenceId,
+  affiliationIds = [],
+}: HistoryFilter): Indexed[] {
+  if (userId) {
+    return [['userId', userId]];
+  }
+  return geofenceId
+    ? [['geofenceId', geofenceId]]
+    : affiliationIds.map(id => ['affiliationId', id]);
+}
+
+const isBefore = (position: Position) =>
+  sql<boolean>`("sortAt", seq, arrival) < (${sql.join(position)})`;
+
+function inPlace(db: Db, filter: HistoryFilter, [column, id]: Indexed) {
+  const { start, end, before } = filter;
+  // One upper bound, so that a deep page starts its walk at the cursor.
+  const upper: Position =
+    before && before[0] < end ? before : [end, Number.MIN_SAFE_INTEGER, 0];
+  return matching(db, filter, column)
+    .where(column, '=', id)
+    .where('displaced', '<>', 1)
+    .where('sortAt', '>=', start)
+    .where(isBefore(upper));
+}
+
+/** The few events that a wrong clock put out of place still belong to the day of their own time. */
+function displaced(db: Db, filter: HistoryFilter) {
+  const query = matching(db, filter)
+    .where('displaced', '=', sql.lit(1))
+    .where('occurredAt', '>=', filter.start)
+    .where('occurredAt', '<', filter.end);
+  return filter.before ? query.where(isBefore(filter.before)) : query;
+}
+
+function matching(
+  db: Db,
+  { userId, geofenceId, affiliationIds, count }: HistoryFilter,
+  walked?: Indexed[0],
+) {
+  const allowed = {
+    userId: userId && [userId],
+    geofenceId: geofenceId && [geofenceId],
+    affiliationId: affiliationIds,
+  };
+  const conditions = Object.entries(allowed).flatMap(
+    ([column, ids]): Expression<SqlBool> | [] =>
+      ids && column !== walked ? among(unindexed(column), ids) : [],
+  );
+  return db
+    .selectFrom('events')
+    .select(['sortAt', 'seq', 'arrival'])
+    .where('hidden', '=', sql.lit(0))
+    .where(eb => eb.and(conditions))
+    .orderBy('sortAt', 'desc')
+    .orderBy('seq', 'desc')
+    .orderBy('arrival', 'desc')
+    .limit(count);
+}

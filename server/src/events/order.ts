@@ -1,0 +1,66 @@
+import { sql } from 'kysely';
+import { unindexed } from '../core/database/lists';
+import type { Db } from '../core/database/tables';
+import { NO_SEQ, type Report } from './report';
+import type { Standing } from './standing';
+
+const eventsOf = (db: Db, userId: string, direction: 'asc' | 'desc') =>
+  db
+    .selectFrom('events')
+    .select(['arrival', 'sortAt', 'type', 'hidden'])
+    .where('userId', '=', userId)
+    .orderBy('sortAt', direction)
+    .orderBy('seq', direction)
+    .orderBy('arrival', direction)
+    .limit(1);
+
+/**
+ * Where a report goes in the member's history: at its time, unless that would put it
+ * before a lower `seq` or after a higher one from the same sign-in.
+ */
+export async function sortTime(db: Db, report: Report, standing: Standing) {
+  const { userId, signInId, seq, occurredAt } = report;
+  const { lastSignInId, lastSeq, lastSortAt } = standing;
+  if (seq === NO_SEQ || lastSeq === null || lastSortAt === null) {
+    return occurredAt;
+  }
+  if (lastSignInId === signInId && lastSeq !== NO_SEQ && lastSeq < seq) {
+    return Math.max(occurredAt, lastSortAt);
+  }
+
+  const numbered = (direction: 'asc' | 'desc') =>
+    eventsOf(db, userId, direction)
+      .where('signInId', '=', signInId)
+      .where('seq', '>', NO_SEQ);
+  const lower = await numbered('desc')
+    .where('seq', '<', seq)
+    .where('sortAt', '>', occurredAt)
+    .executeTakeFirst();
+  if (lower) {
+    return lower.sortAt;
+  }
+  const higher = await numbered('asc')
+    .where('seq', '>', seq)
+    .where('sortAt', '<', occurredAt)
+    .executeTakeFirst();
+  return higher?.sortAt ?? occurredAt;
+}
+
+/** The reports for the same fence just before and just after this place in history. */
+export async function neighbours(
+  db: Db,
+  { userId, geofenceId, seq }: Report,
+  sortAt: number,
+) {
+  const beside = (direction: 'asc' | 'desc', comparison: '<=' | '>') =>
+    eventsOf(db, userId, direction)
+      .where(unindexed('geofenceId'), '=', geofenceId)
+      .where(
+        sql<boolean>`("sortAt", seq) ${sql.raw(comparison)} (${sortAt}, ${seq})`,
+      )
+      .executeTakeFirst();
+  return {
+    before: await beside('desc', '<='),
+    after: await beside('asc', '>'),
+  };
+}

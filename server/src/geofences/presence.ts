@@ -1,0 +1,16 @@
+import type { Change } from '../core/change';
+
+/** No exit is made up, and events from before `now` can no longer set presence. */
+export const clearedPresence = (now: number) => ({
+  inside: null,
+  since: null,
+  clearedAt: now,
+});
+
+export async function clearPresence({ db, now }: Change, userId: string) {
+  await db
+    .updateTable('assignments')
+    .set(clearedPresence(now))
+    .where('userId', '=', userId)
+    .execute();
+}
