@@ -122,3 +122,18 @@ export async function deleteMember(view: View, name: string) {
   await confirm(view, 'Delete member', 'Delete');
   await expect(heading(view, 'Members')).toBeVisible();
 }
+
+export async function chooseDays(view: View, first: string, last: string) {
+  await button(view, /^Dates: /).click();
+  await fill(view, { 'First day': first, 'Last day': last });
+  await button(view, 'Show these days').click();
+}
+
+/** Keeps scrolling a list to its end until `isDone` passes. */
+export const scrollUntil = (view: View, list: string, isDone: () => unknown) =>
+  expect(async () => {
+    await view.getByTestId(list).evaluate(element => {
+      element.scrollTop = element.scrollHeight;
+    });
+    await isDone();
+  }).toPass({ intervals: [50] });
