@@ -5,6 +5,7 @@ import { get } from 'node:https';
 import { join } from 'node:path';
 import { version } from '../../../package.json';
 import { apiClient } from '../apiClient';
+import { startTestServer } from '../startTestServer';
 import { commandLine, tempDir } from './cliProcess';
 import { emptySite, signIn } from './site';
 import { startSmsReceiver } from './smsReceiver';
@@ -112,6 +113,16 @@ test('demo data is never served as real data', async () => {
   await (await site.serve(['--local', '--demo'])).stop('SIGTERM');
   expect(await site.run(['serve'], await gateway())).toEqual(
     refusal('holds demo data'),
+  );
+});
+
+test("the demo does not add to an organisation's data", async () => {
+  const site = await emptySite();
+  const real = await startTestServer(site.location);
+  await real.createAffiliation();
+  await real.stop();
+  expect(await site.run(['serve', '--local', '--demo'])).toEqual(
+    refusal('holds real data'),
   );
 });
 
