@@ -8,6 +8,10 @@ const onPath = (process.env.PATH ?? '')
   .flatMap(folder => NAMES.map(name => join(folder, name)))
   .find(existsSync);
 
+// A zone in which it is about noon, so that "today" lasts for the whole run.
+const hoursPastNoon = new Date().getUTCHours() - 12;
+const timezoneId = `Etc/GMT${hoursPastNoon < 0 ? '' : '+'}${hoursPastNoon}`;
+
 export default defineConfig({
   globalSetup: './support/buildWeb.ts',
   outputDir: 'results',
@@ -19,6 +23,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     viewport: { width: 390, height: 844 },
+    timezoneId,
     actionTimeout: 15_000,
     launchOptions: {
       executablePath: process.env.CHROMIUM_PATH || onPath,

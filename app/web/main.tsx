@@ -1,4 +1,4 @@
-import 'virtual:icon-font.css';
+import 'virtual:icon-font';
 import type { PublicConfig } from '@geofence/contract';
 import axios from 'axios';
 import { createRoot } from 'react-dom/client';

@@ -21,7 +21,7 @@ async function signInForReal(server, page, phone: string) {
   await server.restart({
     local: false,
     movableClock: false,
-    smsSender: { send: async (_to, text) => void texts.push(text) },
+    smsSender: { send: async (_to, text) => texts.push(text) },
   });
   await page.goto(server.url);
   await requestCode(page, phone);

@@ -12,6 +12,7 @@ import {
   expectNotices,
   letTenMinutesPass,
   press,
+  restart,
   setOnline,
   tapMapCentre,
   tapNotice,
@@ -90,8 +91,9 @@ test('Repeated entry is debounced', async ({ phone, app }) => {
   await tapMapCentre(phone);
   await expectSide(phone, 'Inside');
   await tapMapCentre(phone);
-  await phone.reload();
-  await button(phone, 'Refresh').click();
+  // After a restart the OS announces the same place as an entry again.
+  await restart(phone);
+  await tapMapCentre(phone);
   // Events go in order, so a second entry would have arrived before this exit.
   await press(phone, 'Walk out of Depot');
   await expect(rows(app, 'alert', 'Exit')).toBeVisible();

@@ -28,17 +28,17 @@ export async function allowEverything(view: View) {
 
 export const test = base.extend({
   /** "Member 1" of the admin's affiliation, who is assigned the geofence "Depot". */
-  async member({ server, admin }, use) {
+  async member({ server, admin }, provide) {
     const { id } = await server.createGeofence(admin);
     const given = { displayName: 'Member 1', geofenceIds: [id] };
-    await use(await server.createMember(admin, given));
+    await provide(await server.createMember(admin, given));
   },
 
   /** That member's phone, outside the geofence, with every permission. */
-  async phone({ member, signIn }, use) {
+  async phone({ member, signIn }, provide) {
     const page = await signIn(member.phone);
     await allowEverything(page);
     await expectSide(page, 'Outside');
-    await use(page);
+    await provide(page);
   },
 });

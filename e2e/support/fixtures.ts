@@ -28,7 +28,7 @@ export { expect };
 export const test = base.extend<Fixtures>({
   serverOptions: [{}, { option: true }],
 
-  async server({ serverOptions }, use) {
+  async server({ serverOptions }, provide) {
     const server = await startTestServer({
       beforeRoutes: hostingHook({
         webDir: process.env.WEB_DIR,
@@ -36,38 +36,39 @@ export const test = base.extend<Fixtures>({
       }),
       ...serverOptions,
     });
-    await use(server);
+    await provide(server);
     await server.stop();
   },
 
   // Depends on the server so that tabs close before it stops.
-  async context({ context, server: _server }, use) {
+  async context({ context, server: _server }, provide) {
     const faults = await guard(context);
-    await use(context);
+    await provide(context);
     await Promise.all(context.pages().map(page => page.close()));
     expect(faults).toEqual([]);
   },
 
-  async admin({ server }, use) {
+  async admin({ server }, provide) {
     const { id } = await server.createAffiliation('Site A');
-    await use(await server.createAdmin(id, { displayName: 'Admin A' }));
+    await provide(await server.createAdmin(id, { displayName: 'Admin A' }));
   },
 
-  async openPhone({ context, server }, use) {
+  async openPhone({ context, server }, provide) {
     let count = 0;
-    await use(async () => {
+    await provide(async () => {
       const page = await context.newPage();
       await page.goto(`${server.url}/app/?phone=test${++count}`);
       return page;
     });
   },
 
-  signIn: ({ openPhone }, use) =>
-    use(async phone => {
+  signIn: ({ openPhone }, provide) =>
+    provide(async phone => {
       const page = await openPhone();
       await signInAs(page, phone);
       return page;
     }),
 
-  app: async ({ admin, signIn }, use) => use(await signIn(admin.user.phone)),
+  app: async ({ admin, signIn }, provide) =>
+    provide(await signIn(admin.user.phone)),
 });

@@ -36,6 +36,14 @@ export const tapMapCentre = (view: View) =>
     panel.getByRole('group', { name: 'Map of the geofences' }).click(),
   );
 
+export async function restart(page: Page) {
+  await button(page, 'Controls').click();
+  await Promise.all([
+    page.waitForEvent('load'),
+    button(page, 'Restart the phone').click(),
+  ]);
+}
+
 /** Returns once this phone's clock shows it. */
 export const letTenMinutesPass = (view: View) =>
   withControls(view, async panel => {

@@ -32,9 +32,10 @@ const simulator = {
     exit: 'Walk out',
     enterFence: 'Walk into {{name}}',
     exitFence: 'Walk out of {{name}}',
-    world: 'Network and time',
+    world: 'Network, time and power',
     network: 'Network',
     advance: 'Let 10 minutes pass',
+    restart: 'Restart the phone',
     advanceFailed: 'The server cannot be reached, so its clock did not move.',
     settings: 'Phone settings',
     locationOn: 'Location services',
@@ -47,7 +48,7 @@ const simulator = {
   demo: {
     lead: 'Two simulated phones run the real app against the real server.',
     signIn: 'Sign in on both phones',
-    signInHint: 'Click a number to copy it. The code is 123456.',
+    signInHint: 'The code is 123456. Click a number to copy it.',
     copied: 'Copied',
     openTab: 'Open a phone for {{name}} in its own tab',
     cross: 'Cross a geofence',
@@ -57,7 +58,8 @@ const simulator = {
     offlineHint:
       'Switch Network off, walk out, let 10 minutes pass and switch it on. The exit reaches History once, marked delayed, with no alert.',
     limit: 'Take a permission away',
-    limitHint: 'Switch off Always allow location. Both phones show Limited.',
+    limitHint:
+      'Switch off Always allow location. The member’s status and the admin’s Members list show Limited.',
     member: 'Member’s phone',
     admin: 'Admin’s phone',
   },

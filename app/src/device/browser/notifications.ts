@@ -40,7 +40,9 @@ export function createTray() {
     },
     onOpen(handler) {
       onOpen = handler;
-      return () => void (onOpen = undefined);
+      return () => {
+        onOpen = undefined;
+      };
     },
     clear: async () => set([]),
   };
@@ -52,7 +54,9 @@ export function createTray() {
     read: () => notices,
     subscribe(listener: () => void) {
       listeners.add(listener);
-      return () => void listeners.delete(listener);
+      return () => {
+        listeners.delete(listener);
+      };
     },
   };
 }

@@ -2,7 +2,7 @@ export default {
   signIn: {
     tagline: 'Entry and exit alerts, with no location trail',
     title: 'Sign in',
-    hint: 'Use the number that your administrator registered. A six-digit code comes by SMS.',
+    hint: 'Enter your registered number to get a code by SMS.',
     phone: 'Phone number',
     phoneHint: 'Start with + and the country code',
     browserNote:
@@ -76,8 +76,7 @@ export default {
     lastSync: 'Last sync',
     never: 'Not yet',
     refresh: 'Refresh',
-    privacy:
-      'Only entries and exits are sent. Your position never leaves this phone.',
+    privacy: 'Only entries and exits are sent, never your position.',
     signOut: 'Monitoring stops until you sign in again.',
     signOutUnsent_one:
       '1 event has not been sent. It stays on this phone until you sign in again, and monitoring stops.',
@@ -148,6 +147,7 @@ export default {
     title: 'Your history',
     none: 'No entries or exits',
     noneHint: 'Your crossings appear here once they have been sent.',
+    recent: 'Last {{days}} days',
     range: '{{from}} to {{to}}',
     earlier: 'Earlier days',
     later: 'Later days',

@@ -29,7 +29,9 @@ export function OwnHistoryScreen() {
         onPress={() => setDaysBack(daysBack + MAX_HISTORY_DAYS)}
       />
       <AppText variant="secondary" color="secondaryText" centred>
-        {t('member.history.range', { from: dayName(from), to: dayName(to) })}
+        {daysBack === 0
+          ? t('member.history.recent', { days: MAX_HISTORY_DAYS })
+          : t('member.history.range', { from: dayName(from), to: dayName(to) })}
       </AppText>
       <View style={styles.later}>
         {daysBack > 0 && (

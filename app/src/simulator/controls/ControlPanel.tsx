@@ -56,6 +56,14 @@ export function ControlPanel({ tab, settingsRequests }: Props) {
             onPress={advance}
           />
         )}
+        <ListRow
+          title={t('controls.restart')}
+          trailing={<Icon name="restart" color="primary" />}
+          onPress={() => {
+            phone.reboot();
+            location.reload();
+          }}
+        />
       </Group>
       <PhoneSettings phone={phone} />
     </ScrollView>

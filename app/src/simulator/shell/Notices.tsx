@@ -42,9 +42,12 @@ export function HeadsUp({ phone, hidden }: Props & { hidden: boolean }) {
   const [newest] = usePhoneState(phone).notices;
   const [seen, setSeen] = useState(phone.state.notices);
   useEffect(() => {
-    const timer = setTimeout(() => setSeen(phone.state.notices), HEADS_UP_MS);
+    const timer = setTimeout(
+      () => setSeen(phone.state.notices),
+      hidden ? 0 : HEADS_UP_MS,
+    );
     return () => clearTimeout(timer);
-  }, [phone, newest]);
+  }, [phone, newest, hidden]);
   const markSeen = () => setSeen(phone.state.notices);
   return (
     <View role="log" style={styles.headsUp}>

@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Provider } from 'react-redux';
 import type { AppStore } from '../../store/store';
-import { spacing, themedStyles } from '../../theme';
+import { spacing, themedStyles, tones } from '../../theme';
 import { ControlPanel } from '../controls/ControlPanel';
 import type { Prompt, TabPhone } from '../tab/tabPhone';
 import { HeadsUp, Shade } from './Notices';
@@ -95,7 +95,7 @@ const useStyles = themedStyles(colors => ({
   page: { flex: 1, flexDirection: 'row', backgroundColor: colors.background },
   spaced: { gap: spacing.xs },
   phone: { flex: 1, overflow: 'hidden' },
-  bezel: { borderWidth: 6, borderRadius: 32, borderColor: colors.outline },
+  bezel: { borderWidth: 6, borderRadius: 32, borderColor: tones.neutral.ink },
   overlay: {
     position: 'absolute',
     inset: 0,

@@ -33,7 +33,9 @@ export function LeafletMap({ fences, onPressFence, pin }: Props) {
   useEffect(() => {
     const layer = drawFences();
     map.current?.addLayer(layer);
-    return () => void layer.remove();
+    return () => {
+      layer.remove();
+    };
   }, [map, content]);
 
   const movePin = useEffectEvent((to: L.LatLng) => pick(toPoint(to)));
@@ -48,9 +50,11 @@ export function LeafletMap({ fences, onPressFence, pin }: Props) {
       return;
     }
     const marker = pinLayer({ latitude, longitude }, label);
-    marker.on('dragend', () => movePin(marker.getLatLng()));
+    marker.on('click dragend', () => movePin(marker.getLatLng()));
     map.current?.addLayer(marker);
-    return () => void marker.remove();
+    return () => {
+      marker.remove();
+    };
   }, [map, latitude, longitude, label]);
 
   const palette = Object.fromEntries(
