@@ -116,3 +116,18 @@ test('quiet hours and switches mute alerts, but not history', async ({
   await openTab(app, 'History');
   await expect(rows(app, 'event')).toHaveCount(3);
 });
+
+test('a tap asks before it discards an unsaved form', async ({
+  server,
+  admin,
+  app,
+}) => {
+  await allowNotifications(app);
+  const [member] = await twoMembers(server, admin);
+  await member.cross();
+  await openSettings(app);
+  await fill(app, { 'Quiet from': '22:00' });
+  await tapNotice(app, 'Member 1');
+  await button(app, 'Discard').click();
+  await expectHistoryOf(app, 'Member 1');
+});

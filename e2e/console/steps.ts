@@ -67,25 +67,6 @@ export async function inviteAdmin(view: View, name: string, phone: string) {
   await expect(button(view, `Remove ${name}`)).toBeVisible();
 }
 
-interface NewGeofence {
-  name: string;
-  latitude: number;
-  longitude: number;
-  radiusM?: number;
-}
-
-export async function addGeofence(view: View, fence: NewGeofence) {
-  await openTab(view, 'Geofences');
-  await button(view, 'Add geofence').click();
-  await fill(view, {
-    Name: fence.name,
-    Latitude: String(fence.latitude),
-    Longitude: String(fence.longitude),
-    'Radius in metres': String(fence.radiusM ?? 200),
-  });
-  await save(view);
-}
-
 /** Ticks or unticks geofences in the member editor. */
 export async function toggleGeofences(view: View, names: string[]) {
   await button(view, /^Geofences/).click();
