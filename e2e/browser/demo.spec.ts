@@ -64,3 +64,12 @@ test('a phone opened in its own tab moves there with its data', async ({
   await tab.goto(`${server.url}/app/?phone=spare`);
   await expect(field(tab, 'Phone number')).toBeVisible();
 });
+
+test('long polls go round the cache, where two phones would wait for each other', async ({
+  page,
+  server,
+}) => {
+  const polling = page.waitForRequest(/messages\?wait=15/);
+  await openDemo(page, server);
+  expect(await (await polling).headerValue('cache-control')).toBe('no-cache');
+});

@@ -91,6 +91,7 @@ test('two tabs keep one sign-in as its tokens rotate, and sign out together', as
 
   for (const tab of [0, 0, 1, 0].map(index => tabs[index])) {
     aheadMs += 2 * HOUR_MS;
+    await tab.bringToFront();
     await tab.reload();
     await openTab(tab, 'Members');
     await expect(rows(tab, 'member', member.displayName)).toBeVisible();

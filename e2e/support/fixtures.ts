@@ -42,10 +42,9 @@ export const test = base.extend<Fixtures>({
 
   // Depends on the server so that tabs close before it stops.
   async context({ context, server: _server }, provide) {
-    const faults = await guard(context);
+    const finish = guard(context);
     await provide(context);
-    await Promise.all(context.pages().map(page => page.close()));
-    expect(faults).toEqual([]);
+    await finish();
   },
 
   async admin({ server }, provide) {
@@ -53,13 +52,17 @@ export const test = base.extend<Fixtures>({
     await provide(await server.createAdmin(id, { displayName: 'Admin A' }));
   },
 
-  async openPhone({ context, server }, provide) {
-    let count = 0;
+  // A context for each phone, since Chromium slows the tabs behind the one in front.
+  async openPhone({ browser, server }, provide) {
+    const finishers = [];
     await provide(async () => {
+      const context = await browser.newContext();
+      finishers.push(guard(context));
       const page = await context.newPage();
-      await page.goto(`${server.url}/app/?phone=test${++count}`);
+      await page.goto(`${server.url}/app/?phone=test`);
       return page;
     });
+    await Promise.all(finishers.map(finish => finish()));
   },
 
   signIn: ({ openPhone }, provide) =>

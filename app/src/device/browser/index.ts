@@ -5,6 +5,7 @@ import { createLifecycle } from './lifecycle';
 import { createTray } from './notifications';
 import { permissions } from './permissions';
 import { followOtherTabs, secrets, storage } from './storage';
+import { transport } from './transport';
 
 /** An ordinary browser tab: a whole console, but no geofences. */
 export function createBrowserDevice() {
@@ -13,7 +14,7 @@ export function createBrowserDevice() {
   const device: Device = {
     clock,
     lifecycle: createLifecycle(),
-    network: { serverUrl: location.origin },
+    network: { serverUrl: location.origin, transport },
     notifications: tray.notifications,
     permissions,
     regions: null,

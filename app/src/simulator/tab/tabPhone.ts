@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@geofence/contract';
 import { useSyncExternalStore } from 'react';
 import { v4 as uuid } from 'uuid';
+import { transport } from '../../device/browser/transport';
 import { clock as realClock } from '../../device/phone/clock';
 import type { PermissionName } from '../../device/types';
 import { newPhoneState, type PromptAnswer } from '../phone/phoneState';
@@ -34,6 +35,7 @@ export function createTabPhone(name: string, sharedClock: SharedClock | null) {
     state: stored ? JSON.parse(stored) : newPhoneState(START),
     clock,
     serverUrl: location.origin,
+    transport,
     newId: uuid,
     prompt: permission =>
       new Promise(answer => screens.showPrompt?.({ name: permission, answer })),
