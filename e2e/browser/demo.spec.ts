@@ -71,5 +71,5 @@ test('long polls go round the cache, where two phones would wait for each other'
 }) => {
   const polling = page.waitForRequest(/messages\?wait=15/);
   await openDemo(page, server);
-  expect(await (await polling).headerValue('cache-control')).toBe('no-cache');
+  expect((await polling).headers()['cache-control']).toBe('no-cache');
 });
