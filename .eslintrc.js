@@ -16,5 +16,40 @@ module.exports = {
         'no-void': ['error', { allowAsStatement: true }],
       },
     },
+    {
+      // Built-ins that Hermes lacks.
+      files: ['app/src/**', 'app/index.js', 'contract/src/**'],
+      excludedFiles: [
+        '*.test.ts',
+        '*.web.*',
+        'app/src/device/browser/**',
+        'app/src/simulator/**',
+      ],
+      rules: {
+        'no-restricted-globals': [
+          'error',
+          'structuredClone',
+          'crypto',
+          'FinalizationRegistry',
+          'Iterator',
+        ],
+        'no-restricted-properties': [
+          'error',
+          { property: 'toSorted' },
+          { object: 'Object', property: 'groupBy' },
+          { object: 'Map', property: 'groupBy' },
+          { object: 'Array', property: 'fromAsync' },
+          ...[
+            'DisplayNames',
+            'DurationFormat',
+            'ListFormat',
+            'Locale',
+            'PluralRules',
+            'RelativeTimeFormat',
+            'Segmenter',
+          ].map(property => ({ object: 'Intl', property })),
+        ],
+      },
+    },
   ],
 };

@@ -16,5 +16,6 @@ module.exports = {
       displayName: 'core',
       testMatch: ['<rootDir>/{contract,app/src,trials}/**/*.test.ts'],
     },
+    ...require('./app/jest.config').projects,
   ],
 };

@@ -102,6 +102,13 @@ export type WakeReason =
   /** A permission or the location switch changed. */
   | 'access';
 
+export interface Boot {
+  /** Differs after each reboot of the phone. */
+  id: string;
+  /** How long the OS may have been watching regions since then without waking the app. */
+  ageMs: number;
+}
+
 export interface Lifecycle {
   /** The OS keeps the app running until the handler settles. */
   onWake(handler: (reason: WakeReason) => Promise<void>): void;
@@ -111,8 +118,7 @@ export interface Lifecycle {
   keepAlive(notice: Pick<Notice, 'title' | 'body'> | null): Promise<void>;
   /** Whether the app is on screen or kept alive, and so may hold a request open. */
   isRunningFreely(): boolean;
-  /** Differs after each reboot of the phone. */
-  bootId(): Promise<string>;
+  boot(): Promise<Boot>;
 }
 
 export interface Clock {
