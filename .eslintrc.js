@@ -4,7 +4,7 @@ module.exports = {
   ignorePatterns: ['dist', '.cache', 'app/android', 'app/ios', 'e2e/results'],
   overrides: [
     {
-      files: ['*.mjs', '*.mts'],
+      files: ['*.js', '*.mjs', '*.mts'],
       parser: '@typescript-eslint/parser',
       env: { node: true },
     },

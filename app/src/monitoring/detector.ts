@@ -97,6 +97,8 @@ export function createDetector({ device, store }: Services, regions: Regions) {
     settle,
     takeFix,
     position: () => position,
-    forgetPosition: () => void (position = null),
+    forgetPosition() {
+      position = null;
+    },
   };
 }
