@@ -12,8 +12,8 @@ module.exports = {
       files: ['*.ts', '*.tsx'],
       rules: {
         '@typescript-eslint/no-explicit-any': 'error',
-        // `void` marks a promise that is left running on purpose.
-        'no-void': ['error', { allowAsStatement: true }],
+        // `void` marks a result or a promise that is dropped on purpose.
+        'no-void': 'off',
       },
     },
     {
