@@ -2,8 +2,10 @@ import type { EventType } from '@geofence/contract';
 import type { Fix, Region } from '../device/types';
 import { beyondEdgeM } from './geometry';
 
-/** How far past the edge a person must be to have left: about the error of a Wi-Fi fix. */
+/** How far past the edge a person must be to have left: more than fixes wander at a desk. */
 export const EXIT_MARGIN_M = 50;
+/** iOS gives every Wi-Fi fix this accuracy, so indoors nothing better may ever come. */
+const GOOD_FIX_M = 65;
 
 /**
  * What a fix says about one crossing of one fence, from most to least in favour.
@@ -18,11 +20,12 @@ export function readFix(fix: Fix, fence: Region, crossing: EventType): Reading {
   const { accuracyM } = fix;
 
   if (overLine >= 0) {
-    // The error may reach into the margin, but not through it to the other side.
-    return overLine + EXIT_MARGIN_M >= accuracyM ? 'shown' : 'likely';
+    // An exit's error must clear the fence. An entry's may overhang as far as a good fix's.
+    const overhangM = crossing === 'enter' ? GOOD_FIX_M : EXIT_MARGIN_M;
+    return accuracyM - overLine <= overhangM ? 'shown' : 'likely';
   }
   if (-overLine >= EXIT_MARGIN_M + accuracyM) {
     return 'refuted';
   }
-  return accuracyM <= Math.max(EXIT_MARGIN_M, -overLine) ? 'notYet' : 'unclear';
+  return accuracyM <= Math.max(GOOD_FIX_M, -overLine) ? 'notYet' : 'unclear';
 }
