@@ -1,3 +1,13 @@
+const SERVER = '**/server/**';
+const SIMULATOR = '**/simulator/**';
+
+/** Keeps the source in `files` from importing any of `banned`. Later entries replace earlier ones. */
+const boundary = (files, banned) => ({
+  files,
+  excludedFiles: ['*.test.ts', '**/test/**'],
+  rules: { 'no-restricted-imports': ['error', { patterns: banned }] },
+});
+
 module.exports = {
   root: true,
   extends: '@react-native',
@@ -16,6 +26,25 @@ module.exports = {
         'no-void': 'off',
       },
     },
+    boundary(['contract/**/*.ts'], [SERVER, '**/app/**']),
+    boundary(['server/src/**/*.ts'], ['**/app/src/**']),
+    boundary(['app/src/**/*.{ts,tsx}', 'app/index.js'], [SERVER, SIMULATOR]),
+    boundary(['app/src/simulator/**/*.{ts,tsx}'], [SERVER]),
+    boundary(
+      ['app/src/{monitoring,runtime,push}/**/*.ts'],
+      [
+        SERVER,
+        SIMULATOR,
+        'react',
+        'react-*',
+        '@react-*/*',
+        '@notifee/*',
+        '**/device/phone/**',
+        '**/device/browser/**',
+        '**/components/**',
+        '**/screens/**',
+      ],
+    ),
     {
       // Built-ins that Hermes lacks.
       files: ['app/src/**', 'app/index.js', 'contract/src/**'],
