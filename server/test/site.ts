@@ -34,6 +34,21 @@ export function withSite(options = {}) {
       member,
       at,
       send,
+      /** Moves the clock further than an access token lasts. */
+      async moveTo(time: string) {
+        site.now = Date.parse(time);
+        await admin.refresh();
+        await site.member.refresh();
+      },
+      editMember: body => admin.put(`/users/${member.user.id}`, body),
+      /** A second server on the same database and clock. The test stops it. */
+      startPeer: (changed = {}) =>
+        startTestServer({
+          dataDir: server.dataDir,
+          databaseUrl: server.databaseUrl,
+          clock: { now: () => site.now },
+          ...changed,
+        }),
       outcome: async (type, offsetMs?, extra?) => {
         const { body } = await send(type, offsetMs, extra);
         return body.outcome ?? body.error.code;

@@ -2,6 +2,7 @@ import { SILENT_AFTER_MS, type UserDetail } from '@geofence/contract';
 import { timestamp } from '../core/clock';
 import { among, groupBy } from '../core/database/lists';
 import type { Db } from '../core/database/tables';
+import { byName } from '../core/paging';
 import { findUser, userPresenter, type UserRow } from './records';
 
 /** Like `userPresenter`, with each user's fences and presence. */
@@ -10,7 +11,7 @@ export async function detailPresenter(db: Db, now: number, rows: UserRow[]) {
   const assignments = await db
     .selectFrom('assignments')
     .innerJoin('geofences', 'geofences.id', 'assignments.geofenceId')
-    .select(['userId', 'geofenceId', 'name as geofenceName', 'inside', 'since'])
+    .select(['userId', 'id', 'name', 'inside', 'since'])
     .where(
       among(
         'userId',
@@ -19,18 +20,17 @@ export async function detailPresenter(db: Db, now: number, rows: UserRow[]) {
     )
     .where('assigned', '=', 1)
     .where('deleted', '=', 0)
-    .orderBy('name')
     .execute();
-  const byUser = groupBy(assignments, ({ userId }) => userId);
+  const byUser = groupBy(assignments.sort(byName), ({ userId }) => userId);
 
   return (row: UserRow): UserDetail => {
     const assigned = byUser.get(row.id) ?? [];
     return {
       ...toUser(row),
-      geofenceIds: assigned.map(({ geofenceId }) => geofenceId),
-      inside: assigned.flatMap(({ geofenceId, geofenceName, inside, since }) =>
+      geofenceIds: assigned.map(({ id }) => id),
+      inside: assigned.flatMap(({ id, name, inside, since }) =>
         inside && since !== null
-          ? { geofenceId, geofenceName, since: timestamp(since) }
+          ? { geofenceId: id, geofenceName: name, since: timestamp(since) }
           : [],
       ),
       silent:

@@ -40,3 +40,41 @@ test('an admin’s own affiliation comes first, and a moved member’s events st
     { affiliationId: site.affiliationId },
   ]);
 });
+
+test('pages neither repeat nor skip among equal names while users come and go', async () => {
+  const create = displayName =>
+    site.server.createMember(site.admin, { displayName });
+  const created = await Promise.all(
+    Array.from({ length: 55 }, () => create('Équipe 😀')),
+  );
+  const first = await site.admin.get('/users?q=e');
+  await create('Early');
+  await site.admin.delete(`/users/${first.items.at(-1).id}`);
+  const rest = await site.admin.get(`/users?q=e&cursor=${first.nextCursor}`);
+
+  expect([first.items.length, rest.nextCursor]).toEqual([50, null]);
+  expect([...first.items, ...rest.items].map(({ id }) => id)).toEqual([
+    ...created.map(({ id }) => id).sort(),
+    site.member.user.id,
+  ]);
+});
+
+test.each(['%', '_', '!', '\\', "'; --", '<b>'])(
+  '%s is plain text in a name and a search',
+  async sign => {
+    const displayName = `Crew ${sign} B`;
+    await site.server.createMember(site.admin, { displayName });
+    expect(await names(sign)).toEqual([displayName]);
+  },
+);
+
+test('a deleted member’s number passes on nothing', async () => {
+  const { id, phone } = site.member.user;
+  await site.send('enter');
+  await site.admin.delete(`/users/${id}`);
+  await site.server.createMember(site.admin, { phone });
+  const heir = await site.server.signIn(phone);
+  expect((await heir.get('/events')).items).toEqual([]);
+  expect((await heir.get('/me/assignments')).items).toEqual([]);
+  expect(await site.outcome('exit')).toBe('account_disabled');
+});
