@@ -23,6 +23,8 @@ export function createStreamGateway({ api, device, store }: Services) {
   let isCatchingUp = false;
   let backlogCount = 0;
 
+  const currentSignIn = () => store.getState().session.signInId;
+
   const fetchMessages = (wait: number, signal?: AbortSignal) =>
     api.request<Page<PushMessage>>({
       url: '/me/messages',
@@ -33,6 +35,7 @@ export function createStreamGateway({ api, device, store }: Services) {
     });
 
   async function show(alerts: AlertMessage[]) {
+    const signInId = currentSignIn();
     const isBacklog = backlogCount > 0 || alerts.length > MAX_SEPARATE_ALERTS;
     backlogCount += isBacklog ? alerts.length : 0;
     const notices = isBacklog
@@ -42,7 +45,11 @@ export function createStreamGateway({ api, device, store }: Services) {
     await Promise.allSettled(
       notices.map(notice => device.notifications.show(notice)),
     );
-    store.dispatch(alertsShown(alerts));
+    if (currentSignIn() === signInId) {
+      store.dispatch(alertsShown(alerts));
+    } else {
+      await device.notifications.clear();
+    }
   }
 
   async function deliver({ items, nextCursor }: Page<PushMessage>) {
@@ -64,6 +71,10 @@ export function createStreamGateway({ api, device, store }: Services) {
         data: { ids },
       });
       store.dispatch(alertsAcknowledged(ids));
+    }
+    if (!nextCursor && unacknowledgedIds.length > 0) {
+      // The server holds none of these now, though the reply to their acknowledgement was lost.
+      store.dispatch(alertsAcknowledged(unacknowledgedIds));
     }
   }
 
@@ -106,7 +117,7 @@ export function createStreamGateway({ api, device, store }: Services) {
   const gateway: PushGateway = {
     async register() {
       await catchUp();
-      return `stream:${store.getState().session.signInId}`;
+      return `stream:${currentSignIn()}`;
     },
     onMessage(handler) {
       handlers.add(handler);
@@ -115,5 +126,10 @@ export function createStreamGateway({ api, device, store }: Services) {
     onOpen: handler => device.notifications.onOpen(handler),
   };
 
-  return { ...gateway, stop: () => longPoll?.abort() };
+  function stop() {
+    backlogCount = 0;
+    longPoll?.abort();
+  }
+
+  return { ...gateway, stop };
 }

@@ -9,6 +9,7 @@ import { phoneChanged } from '../store/slices/phoneSlice';
 import {
   signedIn,
   signedOut,
+  signOutSettled,
   type EndReason,
 } from '../store/slices/sessionSlice';
 import type { Services } from './services';
@@ -16,13 +17,15 @@ import type { Services } from './services';
 interface AccountParts {
   send: Transport;
   sender: Sender;
+  serverSignOut(): Promise<void>;
+  stopMonitoring(): Promise<void>;
   /** Starts or stops background work to suit whoever is now signed in. */
   onChange(): Promise<void>;
 }
 
 export function createAccount(
-  { api, device, store }: Services,
-  { send, sender, onChange }: AccountParts,
+  { device, store }: Services,
+  { send, sender, serverSignOut, stopMonitoring, onChange }: AccountParts,
 ) {
   async function end(reason: EndReason) {
     const unsentCount = selectQueuedCount(store.getState());
@@ -30,27 +33,24 @@ export function createAccount(
     store.dispatch(serverCache.util.resetApiState());
     await Promise.allSettled([
       store.save(),
-      device.secrets.clear(),
+      reason === 'chosen' ? undefined : device.secrets.clear(),
       device.notifications.clear(),
       onChange(),
     ]);
   }
 
-  /** Tries to send the queue, and tells how many events are left. */
-  async function sendQueued() {
-    await sender.sendNow();
-    return selectQueuedCount(store.getState());
-  }
-
   return {
     end,
-    sendQueued,
 
     requestCode: (phone: string) =>
       send({ method: 'POST', url: '/auth/code', data: { phone } }),
 
     async signIn(phone: string, code: string) {
       await store.open();
+      // The last chance, since the new tokens take the place of the old.
+      await serverSignOut();
+      // Were the last user still on disk, a restart would send their events with the new tokens.
+      await store.save();
       const reply = await send<SignInReply>({
         method: 'POST',
         url: '/auth/verify',
@@ -58,6 +58,7 @@ export function createAccount(
         isReply: hasTokens,
       });
       const access = await device.permissions.read();
+      store.dispatch(signOutSettled());
       await storeTokens(device.secrets, reply);
       store.dispatch(phoneChanged({ access }));
       store.dispatch(
@@ -73,11 +74,9 @@ export function createAccount(
     },
 
     async signOut() {
-      await sendQueued();
-      // Offline, the sign-in still ends on this phone.
-      await api
-        .request({ method: 'POST', url: '/auth/logout' })
-        .catch(() => undefined);
+      store.dispatch(phoneChanged({ signingOut: true }));
+      await Promise.allSettled([stopMonitoring(), sender.sendNow()]);
+      store.dispatch(phoneChanged({ signingOut: false }));
       if (store.getState().session.user) {
         await end('chosen');
       }

@@ -10,6 +10,7 @@ import { phoneChanged } from '../store/slices/phoneSlice';
 import { setupFinished } from '../store/slices/sessionSlice';
 import { createStore, type AppStore } from '../store/store';
 import { createAccount } from './account';
+import { createServerSignOut } from './serverSignOut';
 import { createUpkeep } from './upkeep';
 
 /** The app without its screens. */
@@ -47,11 +48,19 @@ export function startRuntime(device: Device): Runtime {
   const monitor =
     device.regions && createMonitor(services, device.regions, sender);
   const push = createStreamGateway(services);
-  const upkeep = createUpkeep(services, { monitor, push, sender });
+  const serverSignOut = createServerSignOut(services, send);
+  const upkeep = createUpkeep(services, {
+    monitor,
+    push,
+    sender,
+    serverSignOut,
+  });
   const wake = (trigger: Trigger) => upkeep.run(trigger).catch(ignoreFailure);
   const account = createAccount(services, {
     send,
     sender,
+    serverSignOut,
+    stopMonitoring: async () => monitor?.stop(),
     onChange: () => wake('foreground'),
   });
 

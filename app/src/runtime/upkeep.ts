@@ -12,6 +12,7 @@ interface UpkeepParts {
   monitor: ReturnType<typeof createMonitor> | null;
   push: ReturnType<typeof createStreamGateway>;
   sender: Sender;
+  serverSignOut(): Promise<void>;
 }
 
 const SEND_AT_ONCE: Trigger[] = ['online', 'foreground', 'refresh'];
@@ -19,7 +20,7 @@ const SEND_AT_ONCE: Trigger[] = ['online', 'foreground', 'refresh'];
 /** What each wake does, for whoever is signed in. */
 export function createUpkeep(
   { api, device, store }: Services,
-  { monitor, push, sender }: UpkeepParts,
+  { monitor, push, sender, serverSignOut }: UpkeepParts,
 ) {
   const { lifecycle } = device;
   const user = () => store.getState().session.user;
@@ -88,8 +89,13 @@ export function createUpkeep(
     pushToken = undefined;
     push.stop();
     await Promise.all([monitor?.stop(), lifecycle.keepAlive(null)]);
+    await serverSignOut();
     // Last, so that a wake finishes the job if the process dies before here.
-    await lifecycle.setPeriodicWake(false);
+    if (!user()) {
+      await lifecycle.setPeriodicWake(
+        Boolean(store.getState().session.unsettledSignInId),
+      );
+    }
   }
 
   async function run(trigger: Trigger): Promise<void> {

@@ -1,7 +1,8 @@
 import type { RootState } from './store';
 
+/** Whether there is a member to monitor, which ends as soon as they ask to sign out. */
 export const selectIsMember = (state: RootState) =>
-  state.session.user?.role === 'member';
+  state.session.user?.role === 'member' && !state.phone.signingOut;
 
 /** Queued events belong to one user on one server. */
 export const selectQueueOwner = ({ phone, session }: RootState) =>

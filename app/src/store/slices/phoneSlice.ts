@@ -8,6 +8,8 @@ export interface PhoneState {
   online: boolean;
   access: Access | null;
   serverUrl: string;
+  /** A sign-out is making its last attempt to send the queue. */
+  signingOut: boolean;
 }
 
 const initialState: PhoneState = {
@@ -15,6 +17,7 @@ const initialState: PhoneState = {
   online: true,
   access: null,
   serverUrl: '',
+  signingOut: false,
 };
 
 export const phoneSlice = createSlice({

@@ -11,6 +11,8 @@ export interface SessionState {
   setupDone: boolean;
   /** How the last sign-in ended, for the Sign-in screen. */
   ended: { reason: EndReason; unsentCount: number } | null;
+  /** A sign-in that ended here and not yet on the server. Its tokens are kept to end it with. */
+  unsettledSignInId: string | null;
 }
 
 const initialState: SessionState = {
@@ -18,6 +20,7 @@ const initialState: SessionState = {
   signInId: null,
   setupDone: false,
   ended: null,
+  unsettledSignInId: null,
 };
 
 export const sessionSlice = createSlice({
@@ -26,12 +29,18 @@ export const sessionSlice = createSlice({
   reducers: {
     signedIn: (
       _state,
-      { payload }: PayloadAction<Omit<SessionState, 'ended'>>,
-    ) => ({ ...payload, ended: null }),
-    signedOut: (_state, { payload }: PayloadAction<SessionState['ended']>) => ({
+      {
+        payload,
+      }: PayloadAction<Omit<SessionState, 'ended' | 'unsettledSignInId'>>,
+    ) => ({ ...initialState, ...payload }),
+    signedOut: (state, { payload }: PayloadAction<SessionState['ended']>) => ({
       ...initialState,
       ended: payload,
+      unsettledSignInId: payload?.reason === 'chosen' ? state.signInId : null,
     }),
+    signOutSettled(state) {
+      state.unsettledSignInId = null;
+    },
     userUpdated(state, { payload }: PayloadAction<User>) {
       state.user = payload;
     },
@@ -41,5 +50,10 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { signedIn, signedOut, userUpdated, setupFinished } =
-  sessionSlice.actions;
+export const {
+  signedIn,
+  signedOut,
+  signOutSettled,
+  userUpdated,
+  setupFinished,
+} = sessionSlice.actions;
