@@ -106,6 +106,10 @@ test('.env is read with a BOM, CRLF, quotes and spaces, and names its fault', as
   });
   save('\uFEFFPORT=1', 'utf16le');
   expect(await site.run(['serve', '--local'])).toEqual(refusal('UTF-8'));
+  save('#PORT=1#2\nDATA_DIR="a#b"\nHOST= # none\nSMS_WEBHOOK_SECRET=ab#cd\n');
+  expect(await site.run(['serve', '--local'])).toEqual(
+    refusal('SMS_WEBHOOK_SECRET holds a #'),
+  );
 });
 
 test('demo data is never served as real data', async () => {
