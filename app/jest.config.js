@@ -16,6 +16,7 @@ const projectFor = platform => ({
     `\\.${platform === 'ios' ? 'android' : 'ios'}\\.test`,
   ],
   haste: { ...preset.haste, defaultPlatform: platform },
+  setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   transform: {
     '[\\\\/]server[\\\\/](src|test)[\\\\/].+\\.ts$': '@swc/jest',

@@ -2,6 +2,7 @@ import { I18nextProvider } from 'react-i18next';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { Toasts } from './components/common/toast';
+import { GestureRoot } from './components/layout/gestures';
 import { RuntimeContext } from './hooks/useRuntime';
 import { i18n } from './i18n';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -13,12 +14,14 @@ export function App({ runtime }: { runtime: Runtime }) {
     <RuntimeContext value={runtime}>
       <Provider store={runtime.store}>
         <I18nextProvider i18n={i18n}>
-          <SafeAreaProvider>
-            <StartUp>
-              <RootNavigator />
-            </StartUp>
-            <Toasts />
-          </SafeAreaProvider>
+          <GestureRoot>
+            <SafeAreaProvider>
+              <StartUp>
+                <RootNavigator />
+              </StartUp>
+              <Toasts />
+            </SafeAreaProvider>
+          </GestureRoot>
         </I18nextProvider>
       </Provider>
     </RuntimeContext>

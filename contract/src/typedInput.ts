@@ -39,10 +39,11 @@ export function parseDegrees(typed: string, hemispheres: 'NS' | 'EW'): number {
 /** "9:00", "9.00", "0900", "9" or "9:30 pm" as HH:mm, or null. */
 export function parseClockTime(typed: string): string | null {
   const [, hourText, minutes = '00', half] =
-    /^(\d{1,2})(?:[:.h ]?([0-5]\d))? ?(?:([ap])\.?m?\.?)?$/.exec(
+    /^(\d{1,2})h?(?:[:. ]?([0-5]\d)(?::00)?)? ?(?:([ap])\.? ?m?\.?)?$/.exec(
       plainText(typed).toLowerCase(),
     ) ?? [];
-  const typedHour = Number(hourText);
+  const isMidnight = !half && hourText === '24' && minutes === '00';
+  const typedHour = isMidnight ? 0 : Number(hourText);
   if (half ? !(typedHour >= 1 && typedHour <= 12) : !(typedHour <= 23)) {
     return null;
   }
@@ -51,6 +52,6 @@ export function parseClockTime(typed: string): string | null {
 }
 
 function parseDecimal(text: string): number {
-  const decimal = text.replace('\u2212', '-').replace(',', '.');
+  const decimal = text.replace(/[\u2010-\u2015\u2212]/, '-').replace(',', '.');
   return /^[+-]?(\d+\.?\d*|\.\d+)$/.test(decimal) ? Number(decimal) : NaN;
 }

@@ -45,7 +45,7 @@ export function name(maxLength: number) {
     .test(
       'visible',
       message,
-      value => value == null || /[^\p{Cf} ]/u.test(value),
+      value => value == null || /[^\p{Cf}\u3164 ]/u.test(value),
     )
     .matches(SHOWABLE, 'Name has a character that cannot be shown');
 }

@@ -1,13 +1,8 @@
-import {
-  FlatList,
-  Platform,
-  StyleSheet,
-  View,
-  type FlatListProps,
-} from 'react-native';
+import { Platform, StyleSheet, View, type FlatListProps } from 'react-native';
 import { column, spacing } from '../../theme';
 import { StaleNotice, type Query } from '../states/Loaded';
 import { StateMessage, type StateMessageProps } from '../states/StateMessage';
+import { FlatList } from './gestures';
 
 export interface CardListProps<Item> extends FlatListProps<Item> {
   query: Query<unknown>;

@@ -1,0 +1,4 @@
+export {
+  FlatList,
+  GestureHandlerRootView as GestureRoot,
+} from 'react-native-gesture-handler';
