@@ -7,6 +7,8 @@ import type { Engine } from './engine';
 
 const LOCK_WAIT_MS = 5000;
 const MAX_CACHED_STATEMENTS = 500;
+/** A busy commit fills a third of the default 1,000, and each checkpoint syncs twice more. */
+const CHECKPOINT_PAGES = 8000;
 const OUTAGE =
   /^SQLITE_(FULL|IOERR|BUSY|LOCKED|CANTOPEN|READONLY|NOMEM|PROTOCOL)/;
 
@@ -23,6 +25,9 @@ export function sqliteEngine(dataDir: string): Engine {
   const sqlite = new Sqlite(file, { timeout: LOCK_WAIT_MS });
   // In WAL mode the default would not sync at each commit.
   sqlite.pragma('synchronous = FULL');
+  // A statement that writes many rows would otherwise keep its undo log in a file.
+  sqlite.pragma('temp_store = MEMORY');
+  sqlite.pragma(`wal_autocheckpoint = ${CHECKPOINT_PAGES}`);
 
   return {
     dialect: new SqliteDialect({
