@@ -20,9 +20,10 @@ export function readFix(fix: Fix, fence: Region, crossing: EventType): Reading {
   const { accuracyM } = fix;
 
   if (overLine >= 0) {
-    // An exit's error must clear the fence. An entry's may overhang as far as a good fix's.
-    const overhangM = crossing === 'enter' ? GOOD_FIX_M : EXIT_MARGIN_M;
-    return accuracyM - overLine <= overhangM ? 'shown' : 'likely';
+    // The error may reach into the margin, but not through it to the other side.
+    const isClear = accuracyM - overLine <= EXIT_MARGIN_M;
+    const isGoodEntry = crossing === 'enter' && accuracyM <= GOOD_FIX_M;
+    return isClear || isGoodEntry ? 'shown' : 'likely';
   }
   if (-overLine >= EXIT_MARGIN_M + accuracyM) {
     return 'refuted';
