@@ -83,10 +83,13 @@ export function checkNoneInvented(world: World, site: Site, rows: Row[]) {
       );
     }
     const opposite = type === 'enter' ? 'exit' : 'enter';
-    // Someone who stands in the margin may count as having crossed, but only once.
+    // Someone who stands in the margin may count as having crossed, but only once for one circle.
+    const isFirstHere =
+      since < stop.at ||
+      editionsInPlay(world, site, since)[0] !== latest(editions);
     const cameFromOtherSide = world.stops.some(
       (earlier, place) =>
-        (earlier.at < stop.at || (earlier === stop && since < stop.at)) &&
+        (earlier.at < stop.at || (earlier === stop && isFirstHere)) &&
         (world.stops[place + 1]?.at ?? Infinity) > since &&
         editionsInPlay(world, site, earlier.at)
           .concat(editions)
