@@ -1,6 +1,7 @@
 import { sql, type Expression, type SqlBool } from 'kysely';
 import { among, unindexed } from '../core/database/lists';
 import type { Db } from '../core/database/tables';
+import { affiliationsOfGeofences } from '../geofences/records';
 
 /** `sortAt`, `seq` and `arrival`. */
 export type Position = [number, number, number];
@@ -20,6 +21,9 @@ type Indexed = ['userId' | 'geofenceId' | 'affiliationId', string];
 
 /** Walks one index backwards for each source and merges the heads, so no range is ever sorted. */
 export async function newestEvents(db: Db, filter: HistoryFilter) {
+  if (await namesForeignFence(db, filter)) {
+    return [];
+  }
   const heads = await Promise.all([
     ...sources(filter).map(source => inPlace(db, filter, source).execute()),
     displaced(db, filter).execute(),
@@ -48,6 +52,18 @@ export async function newestEvents(db: Db, filter: HistoryFilter) {
   return rows.sort(
     (a, b) => arrivals.indexOf(a.arrival) - arrivals.indexOf(b.arrival),
   );
+}
+
+/** A fence never changes affiliation, so walking all its events would find nothing. */
+async function namesForeignFence(
+  db: Db,
+  { geofenceId, affiliationIds }: HistoryFilter,
+) {
+  if (!geofenceId || !affiliationIds) {
+    return false;
+  }
+  const owners = await affiliationsOfGeofences(db, [geofenceId]);
+  return !owners.some(id => affiliationIds.includes(id));
 }
 
 /** The narrowest index that the filter allows. */

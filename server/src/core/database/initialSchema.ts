@@ -90,7 +90,8 @@ export async function initialSchema(db: Kysely<unknown>, engine: Engine) {
       .addColumn('newestSeq', 'bigint')
       .addPrimaryKeyConstraint('assignments_key', ['userId', 'geofenceId']),
     index('assignments_by_geofence', 'assignments', ['geofenceId']),
-    index('assignments_inside', 'assignments', ['userId']).where(
+    // By time, so that the entries in one commit share a page.
+    index('assignments_inside', 'assignments', ['since', 'userId']).where(
       is('inside', 1),
     ),
 
@@ -128,9 +129,16 @@ export async function initialSchema(db: Kysely<unknown>, engine: Engine) {
       'affiliationId',
       ...eventOrder,
     ]).where(is('hidden', 0)),
-    index('events_displaced', 'events', ['occurredAt']).where(
-      is('displaced', 1),
-    ),
+    // Every history page reads all of these in its days, so the index holds all that it asks.
+    index('events_displaced', 'events', [
+      'occurredAt',
+      'affiliationId',
+      'geofenceId',
+      'userId',
+      ...eventOrder,
+    ])
+      .where(is('displaced', 1))
+      .where(is('hidden', 0)),
 
     table('signIns')
       .addColumn('id', text, key)
