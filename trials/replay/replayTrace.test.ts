@@ -80,6 +80,34 @@ test('a visit seen only through Wi-Fi fixes is recorded', async () => {
   expect(await typesOf(rows)).toEqual(['enter', 'exit']);
 });
 
+test('a coarse entry that the OS upholds until a departure by the edge is a visit', async () => {
+  const rows = [
+    row(0, 900, 10),
+    row(60, 170, 98),
+    row(9100, 220, 9),
+    row(9130, 245, 9),
+    row(9160, 320, 9),
+  ];
+  const { events } = await replayTrace(rows, SITE);
+
+  expect(
+    events.map(({ type, occurredAt }) => [type, Date.parse(occurredAt)]),
+  ).toEqual([
+    ['enter', rows[1].takenAt],
+    ['exit', rows[4].takenAt],
+  ]);
+});
+
+test('a coarse entry that the OS soon takes back is no visit', async () => {
+  const rows = [
+    row(0, 900, 10),
+    row(60, 170, 98),
+    row(300, 220, 9),
+    row(360, 320, 9),
+  ];
+  expect(await typesOf(rows)).toEqual([]);
+});
+
 test('a passer-by whose coarse fix lands inside makes no visit', async () => {
   const rows = [row(0, 900, 10), row(60, 50, 1500), row(70, 800, 10)];
   expect(await typesOf(rows)).toEqual([]);

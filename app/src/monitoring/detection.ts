@@ -14,6 +14,9 @@ export const LOOK_MS = 20 * SECOND_MS;
 /** The OS reports a new region's state within this time; a later callback is movement. */
 const OPENING_REPORT_MS = MINUTE_MS;
 
+/** The OS checks its regions every few minutes, so a claim that lasts this long was no blip. */
+const UPHELD_MS = 15 * MINUTE_MS;
+
 export interface Crossing {
   fence: Fence;
   type: EventType;
@@ -109,9 +112,26 @@ function afterCallback(
     // The member started inside before any fix could say so.
     return cross('exit', showing(fix), false);
   }
+  const entry = announced === 'exit' && upheldEntry(track, fence, now);
+  if (fix && entry && reading === 'notYet') {
+    // Only someone who was there leaves by the edge. The exit now needs its own proof.
+    const visit = cross('enter', entry, !track.held?.isMovement);
+    const hasLeft = readFix(fix, fence, 'exit') === 'shown';
+    const firstShown = hasLeft ? showing(fix) : null;
+    const held = { heldAt: now, firstShown, isMovement: true };
+    return { ...visit, track: { ...visit.track, held } };
+  }
   // The OS has taken back whatever it announced before.
   return afterFix(track.held ? { ...track, held: null } : track, fence, fix);
 }
+
+/** The fix of a long-held entry, if it was centred inside and no wider than the fence. */
+const upheldEntry = ({ held }: Track, fence: Fence, now: number) =>
+  held?.firstShown &&
+  now - held.heldAt >= UPHELD_MS &&
+  held.firstShown.accuracyM <= fence.radiusM
+    ? held.firstShown
+    : null;
 
 function afterFix(track: Track, fence: Fence, fix: Fix | null): Step {
   if (!fix) {
