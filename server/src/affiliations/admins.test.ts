@@ -142,3 +142,19 @@ test('a member’s number cannot be invited, and the refusal names nobody', asyn
   await expect(invitation).rejects.toThrow('409');
   await expect(invitation).rejects.not.toThrow(displayName);
 });
+
+test('inviting an inactive admin is refused, with the cause', async () => {
+  const { user } = await site.server.createAdmin(site.affiliationId);
+  await site.admin.put(`/users/${user.id}`, { active: false });
+  const { id } = await site.server.createAffiliation();
+  const operator = await site.server.operator();
+  const { status, body } = await operator.send(
+    'POST',
+    `/affiliations/${id}/admins`,
+    user,
+  );
+  expect([status, body.error.fields.phone]).toEqual([
+    409,
+    expect.stringContaining('inactive'),
+  ]);
+});

@@ -1,7 +1,7 @@
 import type { PersonInput } from '@geofence/contract';
 import type { Change } from '../core/change';
 import type { Db } from '../core/database/tables';
-import { notFound } from '../core/errors';
+import { ApiError, notFound } from '../core/errors';
 import { assignGeofences } from '../geofences/assignments';
 import {
   existingUsers,
@@ -30,6 +30,12 @@ export async function inviteAdmin(
   person: PersonInput,
 ) {
   const holder = await findByPhone(db, person.phone);
+  if (holder?.role === 'admin' && !holder.active) {
+    // Switching them back on would also reopen the affiliations that switched them off.
+    const message =
+      'This admin is inactive. An admin of theirs must reactivate them first.';
+    throw new ApiError('conflict', message, { fields: { phone: message } });
+  }
   const { id } =
     holder?.role === 'admin'
       ? holder

@@ -88,6 +88,18 @@ test.each([
   },
 );
 
+test('a late entry is no repeat of one from before the fence was paused', async () => {
+  const monitor = async active => {
+    site.now += 2000;
+    await site.admin.put(`/geofences/${site.fence.id}`, { active });
+  };
+  await site.send('enter');
+  await monitor(false);
+  await monitor(true);
+  await monitor(false);
+  expect(await site.outcome('enter', -1000)).toBe('recorded');
+});
+
 test('cleared presence returns only with a later event', async () => {
   await site.send('enter', -2000);
   await site.member.put('/me/device', { permissionState: 'none' });

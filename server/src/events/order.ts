@@ -59,8 +59,20 @@ export async function neighbours(
         sql<boolean>`("sortAt", seq) ${sql.raw(comparison)} (${sortAt}, ${seq})`,
       )
       .executeTakeFirst();
+  const before = await beside('desc', '<=');
+  // A pause clears presence, so what follows it repeats nothing from before it.
+  const pause =
+    before &&
+    (await db
+      .selectFrom('pauses')
+      .select('pausedAt')
+      .where('userId', '=', userId)
+      .where('geofenceId', '=', geofenceId)
+      .where('pausedAt', '>=', before.sortAt)
+      .where('pausedAt', '<', sortAt)
+      .executeTakeFirst());
   return {
-    before: await beside('desc', '<='),
+    before: pause ? undefined : before,
     after: await beside('asc', '>'),
   };
 }

@@ -25,7 +25,9 @@ export const webhookSmsSender = ({
       redirect: 'manual',
       signal: AbortSignal.timeout(timeoutMs),
     }).catch(({ cause, name }) => {
-      throw new Error(`SMS_WEBHOOK_URL gave no answer: ${cause?.code ?? cause?.message ?? name}`);
+      throw new Error(
+        `SMS_WEBHOOK_URL gave no answer: ${cause?.code ?? cause?.message ?? name}`,
+      );
     });
     // Unread, since a gateway's reply may repeat the number and the code.
     await response.body?.cancel();
