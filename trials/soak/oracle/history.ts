@@ -55,7 +55,11 @@ export function checkNoneInvented(world: World, site: Site, rows: Row[]) {
     const stop = stopAt(world, trueAt);
     const editions = editionsInPlay(world, site, trueAt);
     const since = before?.trueAt ?? -Infinity;
-    if (!editions.some(edition => isTrueOf(type, stop, edition))) {
+    if (
+      !editions.some(edition =>
+        isTrueOf(type, stop, edition, row.accuracyM ?? 0),
+      )
+    ) {
       fail(
         world,
         'history',
@@ -93,9 +97,16 @@ export function checkNoneInvented(world: World, site: Site, rows: Row[]) {
         (world.stops[place + 1]?.at ?? Infinity) > since &&
         editionsInPlay(world, site, earlier.at)
           .concat(editions)
-          .some(edition => isTrueOf(opposite, earlier, edition)),
+          .some(edition =>
+            isTrueOf(opposite, earlier, edition, before?.accuracyM ?? 0),
+          ),
     );
-    if (!row.initial && !cameFromOtherSide) {
+    if (row.initial || cameFromOtherSide) {
+      return;
+    }
+    if (isFirstHere && editions.some(edition => !clearSide(stop, edition))) {
+      world.count('rows excused their move: within a fix’s error of the line');
+    } else {
       fail(world, 'history', trueAt, `${describe(row)} matches no crossing`);
     }
   });

@@ -11,6 +11,7 @@ import { latest, type Site, type Violation, type World } from '../world';
 export const TIME_SLACK_MS = 32 * SECOND_MS;
 /** The oracle's flat map and the app's globe differ by less. */
 const MAP_SLACK_M = 2;
+const WIFI_FIX_M = 65;
 
 /** A history row, with the true time of the fix that dates it. */
 export interface Row extends CrossingEvent {
@@ -47,11 +48,20 @@ export function clearSide(spot: Spot, circle: Circle): EventType | null {
   return past > EXIT_MARGIN_M + errorM ? 'exit' : null;
 }
 
-/** Within the margin, either answer is true. */
-export const isTrueOf = (type: EventType, spot: Spot, circle: Circle) =>
-  type === 'enter'
-    ? pastEdgeM(spot, circle) <= EXIT_MARGIN_M + MAP_SLACK_M
-    : pastEdgeM(spot, circle) >= -MAP_SLACK_M;
+/** Within the margin, either answer is true. A Wi-Fi fix proves an entry to its own accuracy. */
+export function isTrueOf(
+  type: EventType,
+  spot: Spot,
+  circle: Circle,
+  accuracyM = 0,
+) {
+  const past = pastEdgeM(spot, circle);
+  const reachM = Math.max(
+    EXIT_MARGIN_M,
+    accuracyM <= WIFI_FIX_M ? accuracyM : 0,
+  );
+  return type === 'enter' ? past <= reachM + MAP_SLACK_M : past >= -MAP_SLACK_M;
+}
 
 /** The editions that the phone may be working from: an old one counts until it has synced since. */
 export function editionsInPlay(
