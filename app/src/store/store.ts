@@ -96,4 +96,3 @@ export function createStore(storage: Storage, api: ApiClient) {
 
 export type AppStore = ReturnType<typeof createStore>;
 export type RootState = ReturnType<AppStore['getState']>;
-export type AppDispatch = AppStore['dispatch'];

@@ -100,6 +100,16 @@ test('a late entry is no repeat of one from before the fence was paused', async 
   expect(await site.outcome('enter', -1000)).toBe('recorded');
 });
 
+test('a late entry is no repeat of one from before location was switched off', async () => {
+  await site.send('enter');
+  for (const permissionState of ['full', 'none', 'full', 'none']) {
+    site.now += 2000;
+    await site.member.put('/me/device', { permissionState });
+  }
+  expect(await site.outcome('enter', -1000)).toBe('recorded');
+  expect(await site.presence()).toBeNull();
+});
+
 test('cleared presence returns only with a later event', async () => {
   await site.send('enter', -2000);
   await site.member.put('/me/device', { permissionState: 'none' });

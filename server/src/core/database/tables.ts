@@ -80,7 +80,7 @@ export interface Tables {
     newestSeq: number | null;
   };
 
-  /** Past spells in which an assignment was not monitored. */
+  /** Past spells in which an assignment was not monitored. Cleared presence leaves one of no length. */
   pauses: {
     userId: string;
     geofenceId: string;
