@@ -8,12 +8,13 @@ import { prefRoutes } from './alerts/prefRoutes';
 import { authenticator } from './auth/authenticate';
 import { removeExpiredCredentials } from './auth/cleanUp';
 import { loadKeys } from './auth/keys';
+import { keepLastSeen } from './auth/lastSeen';
 import { authRoutes } from './auth/routes';
 import { committer } from './core/change';
 import { systemClock, type Clock } from './core/clock';
 import type { Database } from './core/database';
 import { createHttpServer } from './core/http';
-import type { PushGateway } from './core/pushGateway';
+import { pushSender, type PushGateway } from './core/pushGateway';
 import { registerRoutes } from './core/registerRoutes';
 import type { Services } from './core/services';
 import { loggingSmsSender, type SmsSender } from './core/smsSender';
@@ -21,6 +22,7 @@ import { statusRoutes } from './core/statusRoutes';
 import { demoRoutes } from './demo/routes';
 import { seedDemo } from './demo/seed';
 import { loadSharedClock } from './demo/sharedClock';
+import { recorderOn, type Recorder } from './events/recorder';
 import { eventRoutes } from './events/routes';
 import { geofenceRoutes } from './geofences/routes';
 import { placeRoutes } from './places/routes';
@@ -41,6 +43,8 @@ export interface AppOptions {
   clock?: Clock;
   /** In place of the gateway that wakes long polls. */
   pushGateway?: PushGateway;
+  /** In place of committing events on this thread. */
+  recorder?: Recorder;
   fastify?: FastifyServerOptions;
   /** Routes added here are not part of the API, and need no access rule. */
   beforeRoutes?: (app: FastifyInstance) => Promise<void>;
@@ -63,13 +67,9 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
   const smsSender =
     options.smsSender ?? loggingSmsSender(line => log.info(line));
   const stream = await openEventStream(database);
-  const commit = committer(
-    database,
-    clock,
-    options.pushGateway ?? stream.gateway,
-    log,
-  );
-  const services: Services = { database, commit, clock, log };
+  const push = pushSender(options.pushGateway ?? stream.gateway, log);
+  const commit = committer(database, clock, push);
+  const services: Services = { database, commit, push, clock, log };
 
   const routes = [
     ...statusRoutes(services, { local, demo: movableClock, mapTileUrl }),
@@ -77,13 +77,19 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
     ...userRoutes(services),
     ...affiliationRoutes,
     ...geofenceRoutes(services),
-    ...eventRoutes(services),
+    ...eventRoutes(services, options.recorder ?? recorderOn(database)),
     ...messageRoutes(services, stream),
     ...prefRoutes,
     ...placeRoutes,
     ...(movableClock ? demoRoutes(services, clock) : []),
   ];
-  registerRoutes(app, routes, services, authenticator(services, keys));
+  const lastSeen = keepLastSeen(services);
+  registerRoutes(
+    app,
+    routes,
+    services,
+    authenticator(services, keys, lastSeen),
+  );
 
   if (demo) {
     await commit(seedDemo);
@@ -93,6 +99,7 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
   app.addHook('preClose', stream.close);
   app.addHook('onClose', async () => {
     clearInterval(cleaning);
+    await lastSeen.close();
     await database.drain();
   });
   return app;

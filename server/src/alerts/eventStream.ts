@@ -1,7 +1,6 @@
 import { EventEmitter } from 'node:events';
 import { batched } from '../core/batched';
 import type { Database } from '../core/database';
-import { chunks } from '../core/database/lists';
 import type { PushGateway } from '../core/pushGateway';
 
 /** A note between processes holds under 8,000 bytes. */
@@ -23,8 +22,9 @@ export async function openEventStream(database: Database) {
   const wakeElsewhere =
     channel &&
     batched(async (signInIds: string[]) => {
-      for (const ids of chunks([...new Set(signInIds)], IDS_PER_NOTE)) {
-        await channel.publish(ids.join(' '));
+      const ids = [...new Set(signInIds)];
+      while (ids.length > 0) {
+        await channel.publish(ids.splice(0, IDS_PER_NOTE).join(' '));
       }
       return signInIds;
     }, database.isOutage);

@@ -6,7 +6,8 @@ import {
   type PushMessage,
 } from '@geofence/contract';
 import type { Change } from '../core/change';
-import { among, chunks } from '../core/database/lists';
+import { among } from '../core/database/lists';
+import { insertRows, tableOf } from '../core/database/manyRows';
 import type { Db } from '../core/database/tables';
 import { pageOf } from '../core/paging';
 import type { DeviceToken, Push } from '../core/pushGateway';
@@ -31,34 +32,34 @@ export async function queueMessages(
   { db, now, outbox }: Change,
   messages: OutgoingMessage[],
 ) {
-  for (const chunk of chunks(messages)) {
-    const rows = chunk.map(({ token, payload, affiliationId }) => ({
+  await insertRows(
+    db,
+    'messages',
+    messages.map(({ token, payload, affiliationId }) => ({
       signInId: token.signInId,
       id: payload.id,
       kind: payload.kind,
       affiliationId,
       json: JSON.stringify(payload),
       createdAt: now,
-    }));
-    await db.insertInto('messages').values(rows).execute();
-    outbox.push(...chunk);
-  }
+    })),
+  );
+  messages.forEach(message => outbox.push(message));
 }
 
 /** A device keeps one reload. It gets a new id, so that acknowledging the last one does not drop it. */
 export async function queueReloads(change: Change, devices: DeviceToken[]) {
-  for (const chunk of chunks(devices)) {
-    await change.db
-      .deleteFrom('messages')
-      .where(
-        among(
-          'signInId',
-          chunk.map(({ signInId }) => signInId),
-        ),
-      )
-      .where('kind', '=', 'reload')
-      .execute();
+  if (devices.length === 0) {
+    return;
   }
+  const signIns = tableOf(devices.map(({ signInId }) => ({ signInId })));
+  await change.db
+    .deleteFrom('messages')
+    .where('signInId', 'in', eb =>
+      eb.selectFrom(signIns.as('given')).select('given.signInId'),
+    )
+    .where('kind', '=', 'reload')
+    .execute();
   await queueMessages(
     change,
     devices.map(token => ({

@@ -6,11 +6,8 @@ import { wallClock } from '../core/zones';
 import { newMessageId, queueMessages, type OutgoingMessage } from './messages';
 
 export interface Crossing {
-  id: string;
-  userId: string;
+  report: { id: string; userId: string; type: EventType; occurredAt: number };
   affiliationId: string;
-  type: EventType;
-  occurredAt: number;
   memberName: string;
   geofenceName: string;
 }
@@ -49,11 +46,8 @@ export async function queueAlerts(change: Change, crossings: Crossing[]) {
 
   const alerts = crossings.flatMap(
     ({
-      id,
-      userId,
+      report: { id, userId, type, occurredAt },
       affiliationId,
-      type,
-      occurredAt,
       memberName,
       geofenceName,
     }) =>

@@ -1,4 +1,3 @@
-import { MINUTE_MS } from '@geofence/contract';
 import type { FastifyRequest } from 'fastify';
 import { batched } from '../core/batched';
 import { among, groupBy } from '../core/database/lists';
@@ -6,10 +5,8 @@ import type { Db } from '../core/database/tables';
 import type { Caller } from '../core/scope';
 import type { Services } from '../core/services';
 import type { Identity, Keys } from './keys';
+import type { LastSeen } from './lastSeen';
 import { accountDisabled, isDisabled, unauthenticated } from './refusals';
-
-/** `lastSeenAt` is kept to the minute, so that most requests write nothing. */
-const SEEN_PRECISION_MS = MINUTE_MS;
 
 interface Found {
   caller: Caller;
@@ -17,23 +14,12 @@ interface Found {
 }
 
 export function authenticator(
-  { database, commit, clock, log }: Services,
+  { database, clock }: Services,
   keys: Keys,
+  lastSeen: LastSeen,
 ) {
   const findCaller = batched<Identity, Found>(
     identities => findCallers(database.db, identities),
-    database.isOutage,
-  );
-  const markSeen = batched(
-    (userIds: string[]) =>
-      commit(async ({ db, now }) => {
-        await db
-          .updateTable('users')
-          .set({ lastSeenAt: now })
-          .where(among('id', userIds))
-          .execute();
-        return userIds;
-      }),
     database.isOutage,
   );
 
@@ -44,16 +30,10 @@ export function authenticator(
     }
     const identity = keys.readAccessToken(token);
     const { caller, lastSeenAt } = await findCaller(identity);
-    const now = clock.now();
-    if (now >= identity.expiresAt) {
+    if (clock.now() >= identity.expiresAt) {
       throw unauthenticated();
     }
-    if (now - (lastSeenAt ?? 0) >= SEEN_PRECISION_MS) {
-      // Reads keep working on a full disk.
-      await markSeen(caller.id).catch((error: Error) =>
-        log.warn(`The time of a request was not saved: ${error.message}`),
-      );
-    }
+    await lastSeen.note(caller.id, lastSeenAt);
     return caller;
   };
 }

@@ -6,6 +6,8 @@ import { readSetting, writeSetting } from '../core/settings';
 import { unauthenticated } from './refusals';
 
 const ACCESS_LIFE_MS = HOUR_MS;
+/** Only the signature is remembered. Rights are read afresh for each request. */
+const VERIFIED_TOKENS_KEPT = 10_000;
 
 /** A token says who is calling and from which device, and nothing about their rights. */
 export interface Identity {
@@ -60,6 +62,7 @@ function tokenKind(key: string) {
     key,
     algorithms: ['HS256'],
     ignoreExpiration: true,
+    cache: VERIFIED_TOKENS_KEPT,
   });
 
   function claimsOf(token: string): Claims {

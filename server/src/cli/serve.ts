@@ -3,11 +3,12 @@ import { buildApp } from '../app';
 import { hostingHook } from '../hosting/hostingHook';
 import { loggingOptions } from '../hosting/logging';
 import { checkMode, type Mode } from '../hosting/mode';
+import { startRecorderThread } from '../hosting/recorderThread';
 import { requireHttps } from '../hosting/requireHttps';
 import type { Settings } from '../hosting/settings';
 import { blaming } from '../hosting/SetupError';
 import { drain, stopSignal } from '../hosting/shutdown';
-import { keepDemoApart, openStorage } from '../hosting/storage';
+import { keepDemoApart, locationOf, openStorage } from '../hosting/storage';
 import { readTls } from '../hosting/tls';
 import { webhookSmsSender } from '../hosting/webhookSmsSender';
 import { WEB_BUILD_DIR } from '../packageFiles';
@@ -17,10 +18,12 @@ export async function serve(settings: Settings, mode: Mode) {
   checkMode(settings, mode);
   const https = await readTls(settings);
   const database = await openStorage(settings, mode.demo);
+  const thread = startRecorderThread(database, locationOf(settings, mode.demo));
   try {
     await keepDemoApart(database.db, settings, mode);
     const app = await buildApp({
       database,
+      recorder: thread.recorder,
       ...mode,
       movableClock: mode.demo,
       mapTileUrl: settings.MAP_TILE_URL,
@@ -35,6 +38,7 @@ export async function serve(settings: Settings, mode: Mode) {
     });
     await listenUntilStopped(app, settings, mode);
   } finally {
+    await thread.stop();
     await database.close();
   }
 }

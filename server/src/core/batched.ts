@@ -21,10 +21,13 @@ export function batched<Item, Result>(
   async function settle(batch: Waiting<Item, Result>[]) {
     try {
       const results = await run(batch.map(({ item }) => item));
-      results.forEach((result, index) =>
-        result instanceof Error
-          ? batch[index]?.reject(result)
-          : batch[index]?.resolve(result),
+      // The next batch starts first, and runs while these callers go on.
+      setImmediate(() =>
+        results.forEach((result, index) =>
+          result instanceof Error
+            ? batch[index]?.reject(result)
+            : batch[index]?.resolve(result),
+        ),
       );
     } catch (error) {
       if (batch.length === 1 || isOutage(error)) {
@@ -38,12 +41,11 @@ export function batched<Item, Result>(
     }
   }
 
-  async function runNext() {
-    await settle(queue.splice(0, MAX_BATCH));
-    isRunning = queue.length > 0;
-    if (isRunning) {
-      setImmediate(runNext);
+  async function runAll() {
+    while (queue.length > 0) {
+      await settle(queue.splice(0, MAX_BATCH));
     }
+    isRunning = false;
   }
 
   return (item: Item) =>
@@ -51,7 +53,7 @@ export function batched<Item, Result>(
       queue.push({ item, resolve, reject });
       if (!isRunning) {
         isRunning = true;
-        setImmediate(runNext);
+        setImmediate(runAll);
       }
     });
 }

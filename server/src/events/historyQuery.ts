@@ -20,10 +20,14 @@ export interface HistoryFilter {
 type Indexed = ['userId' | 'geofenceId' | 'affiliationId', string];
 
 /** Walks one index backwards for each source and merges the heads, so no range is ever sorted. */
-export async function newestEvents(db: Db, filter: HistoryFilter) {
-  if (await namesForeignFence(db, filter)) {
+export async function newestEvents(db: Db, given: HistoryFilter) {
+  if (await namesForeignFence(db, given)) {
     return [];
   }
+  // The fence now stands for its affiliation, a needless condition that would mislead the planner.
+  const filter = given.geofenceId
+    ? { ...given, affiliationIds: undefined }
+    : given;
   const heads = await Promise.all([
     ...sources(filter).map(source => inPlace(db, filter, source).execute()),
     displaced(db, filter).execute(),

@@ -2,25 +2,25 @@ import type { EventReceipt } from '@geofence/contract';
 import { readAffiliation } from '../affiliations/records';
 import type { Crossing } from '../alerts/recipients';
 import type { Db } from '../core/database/tables';
-import { ApiError, archived } from '../core/errors';
 import { decideCurrent, decideLate, isCurrent, type Decision } from './decide';
 import { neighbours, sortTime } from './order';
 import type { Report } from './report';
 import type { Standing } from './standing';
 
 /** A report that is to be stored, and how. */
-export type Accepted = Report & Crossing & Decision & { sortAt: number };
-
-interface Verdict {
-  answer: EventReceipt | ApiError;
-  accepted?: Accepted;
+export interface Accepted extends Crossing {
+  report: Report;
+  decision: Decision;
+  sortAt: number;
 }
 
-const notMonitored = () =>
-  new ApiError(
-    'out_of_scope',
-    'This geofence was not monitored for you at the time of the event.',
-  );
+export type Refusal = 'archived' | 'notMonitored';
+export type Answer = EventReceipt | Refusal;
+
+interface Verdict {
+  answer: Answer;
+  accepted?: Accepted;
+}
 
 export async function judge(
   db: Db,
@@ -42,12 +42,12 @@ export async function judge(
     !standing.memberName ||
     !standing.geofenceName
   ) {
-    return { answer: notMonitored() };
+    return { answer: 'notMonitored' };
   }
   const { affiliationId, memberName, geofenceName } = standing;
   if (await wasPaused(db, report, standing)) {
     const { status } = await readAffiliation(db, affiliationId);
-    return { answer: status === 'archived' ? archived() : notMonitored() };
+    return { answer: status === 'archived' ? status : 'notMonitored' };
   }
 
   const sortAt = await sortTime(db, report, standing);
@@ -61,8 +61,8 @@ export async function judge(
       delayed,
     },
     accepted: {
-      ...report,
-      ...decision,
+      report,
+      decision,
       sortAt,
       affiliationId,
       memberName,

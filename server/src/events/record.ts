@@ -1,13 +1,14 @@
 import { queueAlerts } from '../alerts/recipients';
 import type { Change } from '../core/change';
+import { insertRows, tableOf } from '../core/database/manyRows';
 import { bit, type Db } from '../core/database/tables';
-import { judge, type Accepted } from './judge';
+import { judge, type Accepted, type Answer } from './judge';
 import type { Report } from './report';
 import { readStandings } from './standing';
 
 /** Stores reports with their presence changes and alerts, and answers each in order. */
 export async function recordReports(change: Change, reports: Report[]) {
-  const answers = [];
+  const answers: Answer[] = [];
   for (const round of rounds(reports)) {
     const found = await readStandings(
       change.db,
@@ -32,7 +33,7 @@ export async function recordReports(change: Change, reports: Report[]) {
     await storePresence(change.db, accepted);
     await queueAlerts(
       change,
-      accepted.filter(({ alerts }) => alerts),
+      accepted.filter(({ decision }) => decision.alerts),
     );
   }
   return answers;
@@ -51,27 +52,28 @@ function rounds(reports: Report[]) {
 }
 
 async function storeEvents(db: Db, accepted: Accepted[]) {
-  const rows = accepted.map(event => ({
-    id: event.id,
-    userId: event.userId,
-    signInId: event.signInId,
-    affiliationId: event.affiliationId,
-    geofenceId: event.geofenceId,
-    type: event.type,
-    occurredAt: event.occurredAt,
-    receivedAt: event.receivedAt,
-    accuracyM: event.accuracyM,
-    delayed: bit(event.delayed),
-    initial: bit(event.initial),
-    seq: event.seq,
-    sortAt: event.sortAt,
-    displaced: bit(event.sortAt !== event.occurredAt),
-    hidden: bit(event.isDebounced),
-  }));
-  if (rows.length > 0) {
-    await db.insertInto('events').values(rows).execute();
-  }
-  const revealed = accepted.flatMap(({ reveals }) => reveals ?? []);
+  await insertRows(
+    db,
+    'events',
+    accepted.map(({ report, decision, sortAt, affiliationId }) => ({
+      id: report.id,
+      userId: report.userId,
+      signInId: report.signInId,
+      affiliationId,
+      geofenceId: report.geofenceId,
+      type: report.type,
+      occurredAt: report.occurredAt,
+      receivedAt: report.receivedAt,
+      accuracyM: report.accuracyM,
+      delayed: bit(report.delayed),
+      initial: bit(report.initial),
+      seq: report.seq,
+      sortAt,
+      displaced: bit(sortAt !== report.occurredAt),
+      hidden: bit(decision.isDebounced),
+    })),
+  );
+  const revealed = accepted.flatMap(({ decision }) => decision.reveals ?? []);
   if (revealed.length > 0) {
     await db
       .updateTable('events')
@@ -81,34 +83,32 @@ async function storeEvents(db: Db, accepted: Accepted[]) {
   }
 }
 
-/** The rows exist already. An upsert is the portable way to update many, each with its own values. */
 async function storePresence(db: Db, accepted: Accepted[]) {
-  const rows = accepted.flatMap(
-    ({ userId, geofenceId, presence, sortAt, seq }) =>
-      presence
-        ? {
-            userId,
-            geofenceId,
-            inside: bit(presence.inside),
-            since: presence.since,
-            newestSortAt: sortAt,
-            newestSeq: seq,
-          }
-        : [],
+  const rows = accepted.flatMap(({ report, decision: { presence }, sortAt }) =>
+    presence
+      ? {
+          userId: report.userId,
+          geofenceId: report.geofenceId,
+          inside: bit(presence.inside),
+          since: presence.since,
+          sortAt,
+          seq: report.seq,
+        }
+      : [],
   );
   if (rows.length === 0) {
     return;
   }
   await db
-    .insertInto('assignments')
-    .values(rows)
-    .onConflict(conflict =>
-      conflict.columns(['userId', 'geofenceId']).doUpdateSet(eb => ({
-        inside: eb.ref('excluded.inside'),
-        since: eb.ref('excluded.since'),
-        newestSortAt: eb.ref('excluded.newestSortAt'),
-        newestSeq: eb.ref('excluded.newestSeq'),
-      })),
-    )
+    .updateTable('assignments')
+    .from(tableOf(rows).as('given'))
+    .set(eb => ({
+      inside: eb.ref('given.inside'),
+      since: eb.ref('given.since'),
+      newestSortAt: eb.ref('given.sortAt'),
+      newestSeq: eb.ref('given.seq'),
+    }))
+    .whereRef('assignments.userId', '=', 'given.userId')
+    .whereRef('assignments.geofenceId', '=', 'given.geofenceId')
     .execute();
 }

@@ -1,24 +1,14 @@
-import { sql } from 'kysely';
+import { tableOf } from '../core/database/manyRows';
 import type { Db } from '../core/database/tables';
 import type { Report } from './report';
-
-interface Batch {
-  id: string;
-  userId: string;
-  geofenceId: string;
-}
 
 export type Standing = Awaited<ReturnType<typeof readStandings>>[number];
 
 /** All that the usual report is judged by, for many members in one query. */
 export function readStandings(db: Db, reports: Report[]) {
-  const rows = sql.join(
-    reports.map(
-      ({ id, userId, geofenceId }) => sql`(${id}, ${userId}, ${geofenceId})`,
-    ),
+  const batch = tableOf(
+    reports.map(({ id, userId, geofenceId }) => ({ id, userId, geofenceId })),
   );
-  const batch = sql<Batch>`(select column1 as id, column2 as "userId", column3 as "geofenceId" from (values ${rows}) as given)`;
-
   return db
     .selectFrom(batch.as('batch'))
     .leftJoin('users', 'users.id', 'batch.userId')

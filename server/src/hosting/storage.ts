@@ -1,5 +1,5 @@
 import { resolve } from 'node:path';
-import { openDatabase } from '../core/database';
+import { openDatabase, type Location } from '../core/database';
 import type { Db } from '../core/database/tables';
 import { readSetting } from '../core/settings';
 import type { Mode } from './mode';
@@ -16,12 +16,14 @@ export const storageName = (settings: Settings, demo = false) =>
     ? 'DATABASE_URL'
     : `DATA_DIR (${dataDirOf(settings, demo)})`;
 
+export const locationOf = (settings: Settings, demo = false): Location => ({
+  dataDir: dataDirOf(settings, demo),
+  databaseUrl: settings.DATABASE_URL,
+});
+
 export const openStorage = (settings: Settings, demo = false) =>
   blaming(`The database in ${storageName(settings, demo)} cannot be used`, () =>
-    openDatabase({
-      dataDir: dataDirOf(settings, demo),
-      databaseUrl: settings.DATABASE_URL,
-    }),
+    openDatabase(locationOf(settings, demo)),
   );
 
 /** Demo accounts and the demo's moved clock must never meet an organisation's data. */

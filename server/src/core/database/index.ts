@@ -16,48 +16,29 @@ export interface Database extends Pick<Engine, 'isOutage' | 'openChannel'> {
    * until it commits.
    */
   write<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
+  /** Runs a write that is made on another connection between this one's, so that neither waits for the lock. */
+  inTurn<Result>(work: () => Promise<Result>): Promise<Result>;
   /** Resolves when the writes begun so far have ended. */
   drain(): Promise<void>;
   close(): Promise<void>;
 }
 
-interface Location {
+export interface Location {
   dataDir: string;
   /** PostgreSQL. Without it, SQLite in `dataDir`. */
   databaseUrl?: string;
 }
 
-export async function openDatabase({
-  dataDir,
-  databaseUrl,
-}: Location): Promise<Database> {
-  const engine = databaseUrl
-    ? postgresEngine(databaseUrl)
-    : sqliteEngine(dataDir);
-  const db = new Kysely<Tables>({ dialect: engine.dialect });
-  let lastWrite: Promise<void> = Promise.resolve();
+/** An outage that another connection met. */
+export class Outage extends Error {}
 
-  const database: Database = {
-    db,
-    isOutage: engine.isOutage,
-    openChannel: engine.openChannel,
-    write(work) {
-      // Waiting here keeps writers from filling the pool while they wait for the lock.
-      const result = lastWrite.then(() =>
-        db
-          .connection()
-          .execute(connection => transact(connection, engine, work)),
-      );
-      lastWrite = result.then(ignore, ignore);
-      return result;
-    },
-    drain: () => lastWrite,
-    async close() {
-      await lastWrite;
-      await db.destroy();
-    },
-  };
+const engineAt = ({ dataDir, databaseUrl }: Location) =>
+  databaseUrl ? postgresEngine(databaseUrl) : sqliteEngine(dataDir);
 
+/** Creates the database or brings its schema up to date. */
+export async function openDatabase(location: Location) {
+  const engine = engineAt(location);
+  const database = databaseOn(engine);
   try {
     await database.write(connection => migrate(connection, engine));
     await engine.afterMigration?.();
@@ -66,6 +47,40 @@ export async function openDatabase({
     throw error;
   }
   return database;
+}
+
+/** A further connection to a database that has been opened. */
+export const connectDatabase = (location: Location) =>
+  databaseOn(engineAt(location));
+
+function databaseOn(engine: Engine): Database {
+  const db = new Kysely<Tables>({ dialect: engine.dialect });
+  let lastWrite: Promise<void> = Promise.resolve();
+
+  // Waiting here keeps writers from filling the pool while they wait for the lock.
+  const inTurn: Database['inTurn'] = work => {
+    const result = lastWrite.then(work);
+    lastWrite = result.then(ignore, ignore);
+    return result;
+  };
+
+  return {
+    db,
+    isOutage: error => error instanceof Outage || engine.isOutage(error),
+    openChannel: engine.openChannel,
+    write: work =>
+      inTurn(() =>
+        db
+          .connection()
+          .execute(connection => transact(connection, engine, work)),
+      ),
+    inTurn,
+    drain: () => lastWrite,
+    async close() {
+      await lastWrite;
+      await db.destroy();
+    },
+  };
 }
 
 const ignore = () => {};

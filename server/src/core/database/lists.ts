@@ -1,7 +1,5 @@
 import { sql, type Expression, type SqlBool } from 'kysely';
 
-const MAX_ROWS_PER_STATEMENT = 500;
-
 /** `column in (values)`. PostgreSQL refuses an empty list. */
 export const among = (
   column: string | Expression<string>,
@@ -10,16 +8,6 @@ export const among = (
   values.length === 0
     ? sql`1 = 0`
     : sql`${typeof column === 'string' ? sql.ref(column) : column} in (${sql.join(values)})`;
-
-/** Splits rows to stay within the engines' limits on parameters. Gives nothing for no rows. */
-export function* chunks<Row>(
-  rows: readonly Row[],
-  size = MAX_ROWS_PER_STATEMENT,
-) {
-  for (let start = 0; start < rows.length; start += size) {
-    yield rows.slice(start, start + size);
-  }
-}
 
 export function groupBy<Row>(
   rows: readonly Row[],

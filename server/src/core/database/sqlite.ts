@@ -7,8 +7,10 @@ import type { Engine } from './engine';
 
 const LOCK_WAIT_MS = 5000;
 const MAX_CACHED_STATEMENTS = 500;
-/** A busy commit fills a third of the default 1,000, and each checkpoint syncs twice more. */
-const CHECKPOINT_PAGES = 8000;
+/** An event changes a few bytes on each of several pages, and whole pages are synced. */
+const PAGE_BYTES = 1024;
+/** The longer the log, the more often a page that changed many times is copied once. */
+const CHECKPOINT_BYTES = 64 * 2 ** 20;
 const OUTAGE =
   /^SQLITE_(FULL|IOERR|BUSY|LOCKED|CANTOPEN|READONLY|NOMEM|PROTOCOL)/;
 
@@ -27,7 +29,10 @@ export function sqliteEngine(dataDir: string): Engine {
   sqlite.pragma('synchronous = FULL');
   // A statement that writes many rows would otherwise keep its undo log in a file.
   sqlite.pragma('temp_store = MEMORY');
-  sqlite.pragma(`wal_autocheckpoint = ${CHECKPOINT_PAGES}`);
+  // An existing file keeps the size that it has.
+  sqlite.pragma(`page_size = ${PAGE_BYTES}`);
+  const pageBytes = Number(sqlite.pragma('page_size', { simple: true }));
+  sqlite.pragma(`wal_autocheckpoint = ${CHECKPOINT_BYTES / pageBytes}`);
 
   return {
     dialect: new SqliteDialect({
