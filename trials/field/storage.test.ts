@@ -85,12 +85,12 @@ describe('the queue on disk', () => {
   test('a long backlog comes back from disk and goes out in order', async () => {
     const { phone, walk, story } = await setScene();
     await phone.setOnline(false);
-    await walk(...Array(30).fill([INSIDE, FAR]).flat());
+    await walk(...Array(110).fill([INSIDE, FAR]).flat());
     phone.launch();
     await phone.setOnline(true);
 
     expect(phone.sentSeqs).toEqual(
-      Array.from({ length: 60 }, (_, index) => index + 1),
+      Array.from({ length: 220 }, (_, index) => index + 1),
     );
     expect((await story()).at(-1)).toBe('exit');
     expect(phone.storedEvents).toEqual([]);

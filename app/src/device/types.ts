@@ -145,5 +145,6 @@ export interface Device {
   regions: Regions | null;
   secrets: Secrets;
   storage: Storage;
+  /** A UUID. Ones that rise with time share a page of the server's index, which makes them cheaper to store. */
   newId(): string;
 }

@@ -8,16 +8,17 @@ export const selectIsMember = (state: RootState) =>
 export const selectQueueOwner = ({ phone, session }: RootState) =>
   `${session.user?.id}@${phone.serverUrl}`;
 
-function ownPages(state: RootState) {
+export function selectQueuedCount(state: RootState) {
   const owner = selectQueueOwner(state);
-  return Object.entries(state.queue).filter(([, page]) => page.owner === owner);
+  return Object.values(state.queue)
+    .filter(page => page.owner === owner)
+    .reduce((count, page) => count + page.events.length, 0);
 }
 
-export const selectQueuedCount = (state: RootState) =>
-  ownPages(state).reduce((count, [, page]) => count + page.events.length, 0);
-
 export function selectOldestQueued(state: RootState) {
-  const [pageKey, page] = ownPages(state)[0] ?? [];
-  const event = page?.events[0];
-  return pageKey && event ? { pageKey, event } : null;
+  const { queue } = state;
+  const owner = selectQueueOwner(state);
+  const pageKey = Object.keys(queue).find(key => queue[key]?.owner === owner);
+  const event = pageKey && queue[pageKey]?.events[0];
+  return event ? { pageKey, event } : null;
 }

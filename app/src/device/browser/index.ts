@@ -1,4 +1,4 @@
-import { v4 as uuid } from 'uuid';
+import { v7 as uuid } from 'uuid';
 import { clock } from '../phone/clock';
 import type { Device } from '../types';
 import { createLifecycle } from './lifecycle';

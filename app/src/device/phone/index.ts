@@ -1,5 +1,5 @@
 import 'react-native-get-random-values';
-import { v4 as uuid } from 'uuid';
+import { v7 as uuid } from 'uuid';
 import type { Device } from '../types';
 import { serverUrl } from './buildSettings';
 import { clock } from './clock';

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@geofence/contract';
 import { useSyncExternalStore } from 'react';
-import { v4 as uuid } from 'uuid';
+import { v7 as uuid } from 'uuid';
 import { transport } from '../../device/browser/transport';
 import { clock as realClock } from '../../device/phone/clock';
 import type { PermissionName } from '../../device/types';

@@ -1,8 +1,8 @@
 import type { EventReport } from '@geofence/contract';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-// Each page is stored by itself, so a write costs the same however long the queue is.
-const EVENTS_PER_PAGE = 25;
+// Each page is stored by itself. Longer pages make larger writes; more of them slow every action.
+const EVENTS_PER_PAGE = 100;
 
 export interface QueuedEvent {
   eventId: string;
