@@ -10,9 +10,8 @@ export interface TestDatabase {
   remove(): Promise<void>;
 }
 
-/** Runs a statement on the PostgreSQL server that TEST_DATABASE_URL names. */
-async function administer(statement: string) {
-  const client = new pg.Client(process.env.TEST_DATABASE_URL);
+async function administer(serverUrl: string, statement: string) {
+  const client = new pg.Client(serverUrl);
   await client.connect();
   try {
     await client.query(statement);
@@ -21,23 +20,28 @@ async function administer(statement: string) {
   }
 }
 
-/** An empty database: on PostgreSQL if TEST_DATABASE_URL is set, or else SQLite. */
-export async function createTestDatabase(): Promise<TestDatabase> {
+/** An empty database: on that PostgreSQL server if there is one, or else SQLite. */
+export async function createTestDatabase(
+  serverUrl = process.env.TEST_DATABASE_URL,
+): Promise<TestDatabase> {
   const dataDir = mkdtempSync(join(tmpdir(), 'geofence-test-'));
   const removeDir = async () =>
     rmSync(dataDir, { recursive: true, force: true });
-  if (!process.env.TEST_DATABASE_URL) {
+  if (!serverUrl) {
     return { dataDir, remove: removeDir };
   }
   const name = `geofence_${randomUUID().replaceAll('-', '')}`;
-  await administer(`create database ${name}`);
-  const url = new URL(process.env.TEST_DATABASE_URL);
+  await administer(serverUrl, `create database ${name}`);
+  const url = new URL(serverUrl);
   url.pathname = name;
   return {
     dataDir,
     databaseUrl: url.href,
     async remove() {
-      await administer(`drop database if exists ${name} with (force)`);
+      await administer(
+        serverUrl,
+        `drop database if exists ${name} with (force)`,
+      );
       await removeDir();
     },
   };
