@@ -5,7 +5,7 @@ import type { Db } from '../core/database/tables';
 import type { Services } from '../core/services';
 
 const PRECISION_MS = MINUTE_MS;
-const SAVE_EVERY_MS = SECOND_MS;
+const SAVE_EVERY_MS = 5 * SECOND_MS;
 /** A request waits for the save only when admins may otherwise be told that its phone is silent. */
 const URGENT_AFTER_MS = SILENT_AFTER_MS / 2;
 

@@ -11,11 +11,16 @@ export interface Channel {
   close(): Promise<void>;
 }
 
+export interface WriteOptions {
+  /** Every query finds a few rows by their keys, so the planner need consider nothing else. */
+  byKey?: boolean;
+}
+
 /** All that differs between SQLite and PostgreSQL. */
 export interface Engine {
   dialect: Dialect;
   /** Starts a transaction that holds the database's one write lock. */
-  begin: RawBuilder<unknown>;
+  begin(options: WriteOptions): RawBuilder<unknown>;
   /** Text that compares byte by byte. */
   textType: RawBuilder<unknown>;
   /** A primary key that numbers rows as they are inserted. */

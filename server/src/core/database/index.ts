@@ -1,5 +1,5 @@
-import { Kysely, sql } from 'kysely';
-import type { Engine } from './engine';
+import { Kysely, sql, type RawBuilder } from 'kysely';
+import type { Engine, WriteOptions } from './engine';
 import { migrate } from './migrate';
 import { postgresEngine } from './postgres';
 import { sqliteEngine } from './sqlite';
@@ -15,7 +15,10 @@ export interface Database extends Pick<Engine, 'isOutage' | 'openChannel'> {
    * turns, on both engines and across processes, so what `work` reads stays true
    * until it commits.
    */
-  write<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
+  write<Result>(
+    work: (db: Db) => Promise<Result>,
+    options?: WriteOptions,
+  ): Promise<Result>;
   /** Runs a write that is made on another connection between this one's, so that neither waits for the lock. */
   inTurn<Result>(work: () => Promise<Result>): Promise<Result>;
   /** Resolves when the writes begun so far have ended. */
@@ -68,11 +71,13 @@ function databaseOn(engine: Engine): Database {
     db,
     isOutage: error => error instanceof Outage || engine.isOutage(error),
     openChannel: engine.openChannel,
-    write: work =>
+    write: (work, options = {}) =>
       inTurn(() =>
         db
           .connection()
-          .execute(connection => transact(connection, engine, work)),
+          .execute(connection =>
+            transact(connection, engine.begin(options), work),
+          ),
       ),
     inTurn,
     drain: () => lastWrite,
@@ -87,11 +92,11 @@ const ignore = () => {};
 
 async function transact<Result>(
   db: Db,
-  engine: Engine,
+  begin: RawBuilder<unknown>,
   work: (db: Db) => Promise<Result>,
 ) {
   try {
-    await engine.begin.execute(db);
+    await begin.execute(db);
     const result = await work(db);
     await sql`commit`.execute(db);
     return result;

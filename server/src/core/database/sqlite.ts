@@ -41,7 +41,7 @@ export function sqliteEngine(dataDir: string): Engine {
         close: () => sqlite.close(),
       },
     }),
-    begin: sql`begin immediate`,
+    begin: () => sql`begin immediate`,
     textType: sql`text`,
     serialKeyType: sql`integer primary key`,
     afterMigration: () => switchToWal(sqlite),
