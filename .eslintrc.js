@@ -1,5 +1,19 @@
 const SERVER = '**/server/**';
 const SIMULATOR = '**/simulator/**';
+const APP = '**/app/src/**';
+const SCREENS = '**/screens/**';
+const DOMAINS = [
+  'affiliations',
+  'alerts',
+  'auth',
+  'events',
+  'geofences',
+  'places',
+  'users',
+];
+const SERVER_SHELL = ['cli', 'demo', 'hosting'];
+
+const within = folders => folders.map(folder => `**/${folder}/*`);
 
 /** Keeps the source in `files` from importing any of `banned`. Later entries replace earlier ones. */
 const boundary = (files, banned) => ({
@@ -27,8 +41,20 @@ module.exports = {
       },
     },
     boundary(['contract/**/*.ts'], [SERVER, '**/app/**']),
-    boundary(['server/src/**/*.ts'], ['**/app/src/**']),
+    boundary(['server/src/**/*.ts'], [APP]),
+    boundary(
+      [`server/src/{${DOMAINS}}/**/*.ts`],
+      [APP, ...within(SERVER_SHELL)],
+    ),
+    boundary(
+      ['server/src/core/**/*.ts'],
+      [APP, ...within([...DOMAINS, ...SERVER_SHELL])],
+    ),
     boundary(['app/src/**/*.{ts,tsx}', 'app/index.js'], [SERVER, SIMULATOR]),
+    boundary(
+      ['app/src/{api,components,device,hooks,store,theme}/**/*.{ts,tsx}'],
+      [SERVER, SIMULATOR, SCREENS],
+    ),
     boundary(['app/src/simulator/**/*.{ts,tsx}'], [SERVER]),
     boundary(
       ['app/src/{monitoring,runtime,push}/**/*.ts'],
@@ -39,10 +65,11 @@ module.exports = {
         'react-*',
         '@react-*/*',
         '@notifee/*',
+        '**/device/clock',
         '**/device/phone/**',
         '**/device/browser/**',
         '**/components/**',
-        '**/screens/**',
+        SCREENS,
       ],
     ),
     {

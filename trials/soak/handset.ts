@@ -3,18 +3,13 @@ import type { AxiosAdapter } from 'axios';
 import type { Fix, WakeReason } from '../../app/src/device/types';
 import { startRuntime, type Runtime } from '../../app/src/runtime/startRuntime';
 import {
-  accessAfter,
+  FULL_ACCESS,
   newPhoneState,
-  NO_ACCESS,
 } from '../../app/src/simulator/phone/phoneState';
 import { SimulatedPhone } from '../../app/src/simulator/phone/SimulatedPhone';
 import { GOOD_FIX_M, pointOf, spotAt } from './ground';
 import { mortalDevice } from './mortalDevice';
 import { latest, strikes, type World } from './world';
-
-const FULL_ACCESS = (
-  ['precise', 'background', 'notifications'] as const
-).reduce((access, name) => accessAfter(access, name, 'allow'), NO_ACCESS);
 
 export type Handset = ReturnType<typeof createHandset>;
 

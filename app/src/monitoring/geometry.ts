@@ -3,7 +3,7 @@ import type { Point } from '../device/types';
 const EARTH_RADIUS_M = 6_371_008.8;
 const radians = (degrees: number) => (degrees * Math.PI) / 180;
 
-export function distanceM(a: Point, b: Point) {
+function distanceM(a: Point, b: Point) {
   const haversine =
     Math.sin(radians(b.latitude - a.latitude) / 2) ** 2 +
     Math.cos(radians(a.latitude)) *

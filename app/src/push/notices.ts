@@ -13,7 +13,7 @@ export const ownCrossingNotice = ({ fence, type, at }: Crossing): Notice => ({
   body: timeLine(at),
 });
 
-export const alertTitle = ({ type, memberName, geofenceName }: AlertMessage) =>
+const alertTitle = ({ type, memberName, geofenceName }: AlertMessage) =>
   i18n.t(`notices.alert.${type}`, { member: memberName, place: geofenceName });
 
 export const alertNotice = (alert: AlertMessage): Notice => ({

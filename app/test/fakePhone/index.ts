@@ -7,7 +7,7 @@ import { fakePermissions } from './permissions';
 import { fakeKeychain, fakeStorage } from './stores';
 
 export const os = Platform.OS;
-export const ALL_GRANTS = ['approximate', 'precise', 'always', 'notifications'];
+const ALL_GRANTS = ['approximate', 'precise', 'always', 'notifications'];
 
 /** The native side of a phone. Every library's own JavaScript runs on top of it. */
 export function createPhone(grants: string[] = ALL_GRANTS) {

@@ -13,7 +13,13 @@ const askForCode = () => post('/auth/code', { phone: site.member.user.phone });
 
 test('the fixed code works only straight from this machine', async () => {
   expect(await verify('123456', { 'x-forwarded-for': '192.0.2.1' })).toBe(401);
-  expect(await verify('123456', { host: 'example.org' })).toBe(401);
+  for (const host of [
+    'example.org',
+    '127.0.0.1.example.org',
+    'localhost:1@example.org',
+  ]) {
+    expect(await verify('123456', { host })).toBe(401);
+  }
   expect(await verify('123456')).toBe(200);
   expect((await site.member.send('GET', '/me')).status).toBe(401);
 });

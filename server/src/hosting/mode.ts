@@ -1,4 +1,4 @@
-import { isLoopback } from './loopback';
+import { isLoopback } from '../core/loopback';
 import type { Settings } from './settings';
 import { SetupError } from './SetupError';
 

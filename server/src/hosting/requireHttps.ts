@@ -1,6 +1,6 @@
 import type { onRequestHookHandler } from 'fastify';
 import { ApiError } from '../core/errors';
-import { isLoopback } from './loopback';
+import { isLoopback } from '../core/loopback';
 
 /**
  * Behind a proxy, refuses whatever crossed a network unencrypted or went around the proxy.

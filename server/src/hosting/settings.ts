@@ -1,7 +1,7 @@
 import { isIP } from 'node:net';
 import { object, string, ValidationError, type InferType } from 'yup';
 import type { Environment } from './environment';
-import { isLoopback } from './loopback';
+import { isLoopback } from '../core/loopback';
 import { SetupError } from './SetupError';
 
 const OPEN_STREET_MAP = 'https://tile.openstreetmap.org/{z}/{x}/{y}.png';

@@ -1,4 +1,5 @@
-import { geocodeSchema, type Page, type Place } from '@geofence/contract';
+import { geocodeSchema } from '@geofence/contract';
+import { wholeList } from '../core/paging';
 import { ownRoute, type Route } from '../core/route';
 import { PLACE_INDEX_FILE } from '../packageFiles';
 import { openPlaceIndex, type PlaceIndex } from './placeIndex';
@@ -14,9 +15,9 @@ export const placeRoutes: Route[] = [
     summary: 'Find a town by name, or read coordinates',
     access: ['admin'],
     query: geocodeSchema,
-    handle({ query }): Page<Place> {
+    handle({ query }) {
       index ??= openPlaceIndex(PLACE_INDEX_FILE);
-      return { items: searchPlaces(index, query.q), nextCursor: null };
+      return wholeList(searchPlaces(index, query.q));
     },
   }),
 ];

@@ -3,22 +3,16 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import axios from 'axios';
 import { startRuntime } from '../../../app/src/runtime/startRuntime';
 import { deviceOf } from '../../../app/src/simulator/phone/deviceOf';
-import { newPhoneState } from '../../../app/src/simulator/phone/phoneState';
+import {
+  FULL_ACCESS,
+  newPhoneState,
+} from '../../../app/src/simulator/phone/phoneState';
 import { SimulatedPhone } from '../../../app/src/simulator/phone/SimulatedPhone';
 import { selectQueuedCount } from '../../../app/src/store/selectors';
 import { LOCAL_CODE } from '../../../server/src/auth/routes';
 
 const http = axios.getAdapter('http');
 const QUIET_TURNS = 5;
-
-const ALL_GRANTED = {
-  precise: 'granted',
-  background: 'granted',
-  notifications: 'granted',
-  anyLocation: true,
-  locationOn: true,
-  batteryRestricted: false,
-};
 
 /** A phone in a pocket, running the real app. Its timers fire only when a test says so. */
 export class Handset extends SimulatedPhone {
@@ -38,7 +32,7 @@ export class Handset extends SimulatedPhone {
   constructor(serverUrl, trueClock, position) {
     super({
       serverUrl,
-      state: { ...newPhoneState(position), access: ALL_GRANTED },
+      state: { ...newPhoneState(position), access: FULL_ACCESS },
       newId: randomUUID,
       prompt: async () => 'allow',
       transport: request => this.carry(request),

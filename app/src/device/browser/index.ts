@@ -1,5 +1,5 @@
 import { v7 as uuid } from 'uuid';
-import { clock } from '../phone/clock';
+import { clock } from '../clock';
 import type { Device } from '../types';
 import { createLifecycle } from './lifecycle';
 import { createTray } from './notifications';

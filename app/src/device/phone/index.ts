@@ -2,7 +2,7 @@ import 'react-native-get-random-values';
 import { v7 as uuid } from 'uuid';
 import type { Device } from '../types';
 import { serverUrl } from './buildSettings';
-import { clock } from './clock';
+import { clock } from '../clock';
 import { lifecycle } from './lifecycle/lifecycle';
 import { regions } from './location/regions';
 import { notifications } from './notifications/notifications';

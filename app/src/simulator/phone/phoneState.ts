@@ -34,6 +34,14 @@ export const NO_ACCESS: Access = {
   batteryRestricted: false,
 };
 
+export const FULL_ACCESS: Access = {
+  ...NO_ACCESS,
+  precise: 'granted',
+  background: 'granted',
+  notifications: 'granted',
+  anyLocation: true,
+};
+
 export const newPhoneState = (position: Point): PhoneState => ({
   position: { ...position, accuracyM: 10 },
   online: true,

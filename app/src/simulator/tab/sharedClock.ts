@@ -1,6 +1,6 @@
 import { SECOND_MS, type DemoClock } from '@geofence/contract';
 import axios from 'axios';
-import { clock as realClock } from '../../device/phone/clock';
+import { clock as realClock } from '../../device/clock';
 import type { Clock } from '../../device/types';
 
 const CLOCK_URL = '/demo/clock';

@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@geofence/contract';
 import { useSyncExternalStore } from 'react';
 import { v7 as uuid } from 'uuid';
 import { transport } from '../../device/browser/transport';
-import { clock as realClock } from '../../device/phone/clock';
+import { clock as realClock } from '../../device/clock';
 import type { PermissionName } from '../../device/types';
 import { newPhoneState, type PromptAnswer } from '../phone/phoneState';
 import { SimulatedPhone } from '../phone/SimulatedPhone';

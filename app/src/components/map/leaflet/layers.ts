@@ -7,7 +7,7 @@ const OSM_CREDIT =
   '© <a href="https://www.openstreetmap.org/copyright" target="_blank" rel="noreferrer">OpenStreetMap</a> contributors';
 const PIN_SIZE = 44;
 
-export const toLatLng = ({ latitude, longitude }: Point) =>
+const toLatLng = ({ latitude, longitude }: Point) =>
   L.latLng(latitude, longitude);
 
 export const toPoint = ({ lat, lng }: L.LatLng): Point => ({

@@ -1,13 +1,5 @@
+import { FULL_ACCESS } from '../../../simulator/phone/phoneState';
 import { hindrancesOf } from './hindrances';
-
-const FULL = {
-  precise: 'granted',
-  background: 'granted',
-  notifications: 'granted',
-  anyLocation: true,
-  locationOn: true,
-  batteryRestricted: false,
-};
 
 test.each([
   ['nothing when all is allowed', {}, 'full', []],
@@ -43,7 +35,7 @@ test.each([
     ['battery: battery', 'noNotifications: settings'],
   ],
 ])('Member status names %s', (_name, access, status, expected) => {
-  const found = hindrancesOf({ ...FULL, ...access }, status);
+  const found = hindrancesOf({ ...FULL_ACCESS, ...access }, status);
   expect(found.map(({ cause, remedy }) => `${cause}: ${remedy}`)).toEqual(
     expected,
   );
