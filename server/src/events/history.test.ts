@@ -72,6 +72,30 @@ test('a member who moved away can be named, for the events they left behind', as
   }
 });
 
+test('a fence narrows a member’s or an affiliation’s events, also once it is unassigned', async () => {
+  const { server, admin, fence, member } = site;
+  const { id: annexId } = await server.createAffiliation('Annex');
+  await server.createAdmin(annexId, { phone: admin.user.phone });
+  const yard = await server.createGeofence(admin, {
+    affiliationId: site.affiliationId,
+    name: 'Yard',
+  });
+  await site.send('enter');
+  await site.editMember({ geofenceIds: [] });
+
+  const counts = [];
+  for (const query of [
+    `geofenceId=${fence.id}&userId=${member.user.id}`,
+    `geofenceId=${yard.id}&userId=${member.user.id}`,
+    `geofenceId=${fence.id}&affiliationId=${site.affiliationId}`,
+    `geofenceId=${fence.id}&affiliationId=${annexId}`,
+    `geofenceId=${fence.id}&affiliationId=${annexId}&userId=${member.user.id}`,
+  ]) {
+    counts.push((await site.history(query)).length);
+  }
+  expect(counts).toEqual([1, 0, 1, 0, 0]);
+});
+
 test('a deleted fence keeps its name, and takes the events from before', async () => {
   await site.admin.delete(`/geofences/${site.fence.id}`);
   expect(await site.outcome('enter', -1)).toBe('recorded');

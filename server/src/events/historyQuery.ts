@@ -1,6 +1,7 @@
 import { sql, type Expression, type SqlBool } from 'kysely';
 import { among, unindexed } from '../core/database/lists';
 import type { Db } from '../core/database/tables';
+import { wasEverAssigned } from '../geofences/assignments';
 import { affiliationsOfGeofences } from '../geofences/records';
 
 /** `sortAt`, `seq` and `arrival`. */
@@ -21,7 +22,7 @@ type Indexed = ['userId' | 'geofenceId' | 'affiliationId', string];
 
 /** Walks one index backwards for each source and merges the heads, so no range is ever sorted. */
 export async function newestEvents(db: Db, given: HistoryFilter) {
-  if (await namesForeignFence(db, given)) {
+  if (await rulesOutItsFence(db, given)) {
     return [];
   }
   // The fence now stands for its affiliation, a needless condition that would mislead the planner.
@@ -58,16 +59,19 @@ export async function newestEvents(db: Db, given: HistoryFilter) {
   );
 }
 
-/** A fence never changes affiliation, so walking all its events would find nothing. */
-async function namesForeignFence(
+/** Whether the fence is not the member's or not in these affiliations, so that a long walk would find nothing. */
+async function rulesOutItsFence(
   db: Db,
-  { geofenceId, affiliationIds }: HistoryFilter,
+  { userId, geofenceId, affiliationIds }: HistoryFilter,
 ) {
-  if (!geofenceId || !affiliationIds) {
+  if (!geofenceId) {
     return false;
   }
+  if (userId && !(await wasEverAssigned(db, userId, geofenceId))) {
+    return true;
+  }
   const owners = await affiliationsOfGeofences(db, [geofenceId]);
-  return !owners.some(id => affiliationIds.includes(id));
+  return !owners.some(id => affiliationIds?.includes(id) ?? true);
 }
 
 /** The narrowest index that the filter allows. */

@@ -3,6 +3,7 @@ import { among, unindexed } from '../core/database/lists';
 import type { Db } from '../core/database/tables';
 import { outOfScope } from '../core/errors';
 import { namedOrManaged, type Caller } from '../core/scope';
+import { wasEverAssigned } from '../geofences/assignments';
 import { affiliationsOfGeofences } from '../geofences/records';
 
 interface Context {
@@ -44,15 +45,7 @@ async function namesOnlyOwn({ db, caller, query }: Context) {
   ) {
     return false;
   }
-  return (
-    !geofenceId ||
-    db
-      .selectFrom('assignments')
-      .select('userId')
-      .where('userId', '=', userId)
-      .where('geofenceId', '=', geofenceId)
-      .executeTakeFirst()
-  );
+  return !geofenceId || wasEverAssigned(db, userId, geofenceId);
 }
 
 /** Whether a user, even a deleted one, is in one of these affiliations or left events there. */

@@ -48,6 +48,20 @@ export async function assignGeofences(
   }
 }
 
+export async function wasEverAssigned(
+  db: Db,
+  userId: string,
+  geofenceId: string,
+) {
+  const row = await db
+    .selectFrom('assignments')
+    .select('userId')
+    .where('userId', '=', userId)
+    .where('geofenceId', '=', geofenceId)
+    .executeTakeFirst();
+  return row !== undefined;
+}
+
 /** The fences that a member's phone should watch now. */
 export async function monitoredGeofences(
   db: Db,
