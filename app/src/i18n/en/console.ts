@@ -31,6 +31,7 @@ export default {
     silent: 'Inside, silent',
     affiliations: 'Affiliations',
     own: 'Yours',
+    noMembers: 'No members yet. Add a geofence, then members.',
     insideOf_one: '{{inside, number}} of {{count, number}} member inside',
     insideOf_other: '{{inside, number}} of {{count, number}} members inside',
     silentOf: '{{count, number}} silent for 24 h',

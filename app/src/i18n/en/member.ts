@@ -129,7 +129,7 @@ export default {
     },
   },
   delivery: {
-    offline: 'Events wait on this phone, and are sent once it is back online.',
+    offline: 'Events wait on this phone until the server can be reached.',
     unwritable: 'The phone’s storage is full',
     unwritableHint: 'Free some space, so that new events can be kept.',
     refused_one: '1 event was refused',

@@ -46,10 +46,12 @@ export function AffiliationCard({ affiliation, onOpen }: Props) {
           </Row>
           <Row>
             <AppText variant="secondary" color="secondaryText">
-              {t('console.home.insideOf', {
-                inside: insideCount,
-                count: memberCount,
-              })}
+              {memberCount === 0 && !isArchived
+                ? t('console.home.noMembers')
+                : t('console.home.insideOf', {
+                    inside: insideCount,
+                    count: memberCount,
+                  })}
             </AppText>
             {silentInsideCount > 0 && (
               <Badge
