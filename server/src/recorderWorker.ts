@@ -8,6 +8,6 @@ const record = recorderOn(database);
 /** An error loses its class and code between threads, so an outage is told apart here. */
 export const recordBatch = (batch: Batch) =>
   record(batch).catch((error: Error) => ({
-    failure: error.message,
+    failure: error.stack ?? error.message,
     isOutage: database.isOutage(error),
   }));

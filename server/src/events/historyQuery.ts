@@ -25,7 +25,7 @@ export async function newestEvents(db: Db, given: HistoryFilter) {
   if (await rulesOutItsFence(db, given)) {
     return [];
   }
-  // The fence now stands for its affiliation, a needless condition that would mislead the planner.
+  // The fence implies its affiliation, and a needless condition would mislead the planner.
   const filter = given.geofenceId
     ? { ...given, affiliationIds: undefined }
     : given;

@@ -19,7 +19,7 @@ export interface Database extends Pick<Engine, 'isOutage' | 'openChannel'> {
     work: (db: Db) => Promise<Result>,
     options?: WriteOptions,
   ): Promise<Result>;
-  /** Runs a write that is made on another connection between this one's, so that neither waits for the lock. */
+  /** Gives a turn to a write on another connection, so that this one never blocks on its lock. */
   inTurn<Result>(work: () => Promise<Result>): Promise<Result>;
   /** Resolves when the writes begun so far have ended. */
   drain(): Promise<void>;
