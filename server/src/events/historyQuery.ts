@@ -124,7 +124,7 @@ function matching(
   };
   const conditions = Object.entries(allowed).flatMap(
     ([column, ids]): Expression<SqlBool> | [] =>
-      ids && column !== walked ? among(unindexed(column), ids) : [],
+      ids && column !== walked ? unindexed(among(column, ids)) : [],
   );
   return db
     .selectFrom('events')

@@ -59,7 +59,7 @@ async function hasBelongedTo(db: Db, userId: string, affiliationIds: string[]) {
     .selectFrom('events')
     .select('id')
     .where('userId', '=', userId)
-    .where(among(unindexed('affiliationId'), affiliationIds))
+    .where(unindexed(among('affiliationId', affiliationIds)))
     .limit(1);
   return Boolean(
     (await isThere.executeTakeFirst()) ?? (await leftEvents.executeTakeFirst()),

@@ -54,7 +54,7 @@ export async function neighbours(
 ) {
   const beside = (direction: 'asc' | 'desc', comparison: '<=' | '>') =>
     eventsOf(db, userId, direction)
-      .where(unindexed('geofenceId'), '=', geofenceId)
+      .where(eb => unindexed(eb('geofenceId', '=', geofenceId)))
       .where(
         sql<boolean>`("sortAt", seq) ${sql.raw(comparison)} (${sortAt}, ${seq})`,
       )

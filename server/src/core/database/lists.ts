@@ -2,12 +2,12 @@ import { sql, type Expression, type SqlBool } from 'kysely';
 
 /** `column in (values)`. PostgreSQL refuses an empty list. */
 export const among = (
-  column: string | Expression<string>,
+  column: string,
   values: readonly string[],
 ): Expression<SqlBool> =>
   values.length === 0
     ? sql`1 = 0`
-    : sql`${typeof column === 'string' ? sql.ref(column) : column} in (${sql.join(values)})`;
+    : sql`${sql.ref(column)} in (${sql.join(values)})`;
 
 export function groupBy<Row>(
   rows: readonly Row[],
@@ -23,6 +23,9 @@ export function groupBy<Row>(
   return groups;
 }
 
-/** A text column in a form that no index serves, so that the planner takes a better one. */
-export const unindexed = (column: string) =>
-  sql<string>`(${sql.ref(column)} || '')`;
+/**
+ * A condition in a form that no index serves, so that the planner takes a better one.
+ * PostgreSQL expects half the rows to pass it, and so walks that index in order.
+ */
+export const unindexed = (condition: Expression<SqlBool>) =>
+  sql<SqlBool>`coalesce(${condition}, false)`;
