@@ -5,9 +5,10 @@ import {
   type Page,
   type PushMessage,
 } from '@geofence/contract';
+import { sql } from 'kysely';
 import type { Change } from '../core/change';
 import { among } from '../core/database/lists';
-import { insertRows, tableOf } from '../core/database/manyRows';
+import { insertRows, queryOver, type Given } from '../core/database/manyRows';
 import type { Db } from '../core/database/tables';
 import { pageOf } from '../core/paging';
 import type { DeviceToken, Push } from '../core/pushGateway';
@@ -47,19 +48,16 @@ export async function queueMessages(
   messages.forEach(message => outbox.push(message));
 }
 
+const deleteReloads = queryOver((db, given: Given<DeviceToken>) =>
+  db
+    .deleteFrom('messages')
+    .where('signInId', 'in', db.selectFrom(given).select('given.signInId'))
+    .where('kind', '=', sql.lit('reload')),
+);
+
 /** A device keeps one reload. It gets a new id, so that acknowledging the last one does not drop it. */
 export async function queueReloads(change: Change, devices: DeviceToken[]) {
-  if (devices.length === 0) {
-    return;
-  }
-  const signIns = tableOf(devices.map(({ signInId }) => ({ signInId })));
-  await change.db
-    .deleteFrom('messages')
-    .where('signInId', 'in', eb =>
-      eb.selectFrom(signIns.as('given')).select('given.signInId'),
-    )
-    .where('kind', '=', 'reload')
-    .execute();
+  await deleteReloads(change.db, devices);
   await queueMessages(
     change,
     devices.map(token => ({

@@ -1,7 +1,9 @@
 import type { EventType } from '@geofence/contract';
+import { sql } from 'kysely';
 import type { Change } from '../core/change';
 import { timestamp } from '../core/clock';
-import { among, groupBy } from '../core/database/lists';
+import { groupBy } from '../core/database/lists';
+import { queryOver, type Given } from '../core/database/manyRows';
 import { wallClock } from '../core/zones';
 import { newMessageId, queueMessages, type OutgoingMessage } from './messages';
 
@@ -12,35 +14,28 @@ export interface Crossing {
   geofenceName: string;
 }
 
-/** Queues an alert for each device of each admin who wants it now. */
-export async function queueAlerts(change: Change, crossings: Crossing[]) {
-  if (crossings.length === 0) {
-    return;
-  }
-  const { db, now } = change;
-  const devices = await db
-    .selectFrom('managers')
+const readAdminDevices = queryOver((db, given: Given<{ id: string }>) =>
+  db
+    .selectFrom(given)
+    .innerJoin('managers', 'managers.affiliationId', 'given.id')
     .innerJoin('users', 'users.id', 'managers.userId')
     .innerJoin('signIns', 'signIns.userId', 'managers.userId')
-    .select([
-      'managers.affiliationId',
-      'onEnter',
-      'onExit',
-      'quietStart',
-      'quietEnd',
-    ])
-    .select(['timeZone', 'signIns.id as signInId', 'pushToken'])
-    .where(
-      among('managers.affiliationId', [
-        ...new Set(crossings.map(({ affiliationId }) => affiliationId)),
-      ]),
-    )
-    .where('users.active', '=', 1)
-    .execute();
+    .select(['managers.affiliationId', 'onEnter', 'onExit'])
+    .select(['quietStart', 'quietEnd', 'timeZone'])
+    .select(['signIns.id as signInId', 'pushToken'])
+    .where('users.active', '=', sql.lit(1)),
+);
+
+/** Queues an alert for each device of each admin who wants it now. */
+export async function queueAlerts(change: Change, crossings: Crossing[]) {
+  const { db, now } = change;
+  const affiliationIds = new Set(crossings.map(each => each.affiliationId));
+  const devices = await readAdminDevices(
+    db,
+    [...affiliationIds].map(id => ({ id })),
+  );
   const listening = groupBy(
-    devices.filter(
-      device => !isQuiet(device, wallClock(now, device.timeZone).time),
-    ),
+    devices.filter(device => !isQuiet(device, now)),
     ({ affiliationId }) => affiliationId,
   );
 
@@ -77,13 +72,15 @@ export async function queueAlerts(change: Change, crossings: Crossing[]) {
 interface QuietHours {
   quietStart: string | null;
   quietEnd: string | null;
+  timeZone: string | null;
 }
 
 /** From the start up to, but not including, the end, which may be on the next day. */
-function isQuiet({ quietStart, quietEnd }: QuietHours, time: string) {
+function isQuiet({ quietStart, quietEnd, timeZone }: QuietHours, now: number) {
   if (!quietStart || !quietEnd) {
     return false;
   }
+  const { time } = wallClock(now, timeZone);
   return quietStart < quietEnd
     ? time >= quietStart && time < quietEnd
     : time >= quietStart || time < quietEnd;

@@ -1,6 +1,7 @@
 import type { FastifyRequest } from 'fastify';
 import { batched } from '../core/batched';
-import { among, groupBy } from '../core/database/lists';
+import { groupBy } from '../core/database/lists';
+import { queryOver, type Given } from '../core/database/manyRows';
 import type { Db } from '../core/database/tables';
 import type { Caller } from '../core/scope';
 import type { Services } from '../core/services';
@@ -38,9 +39,10 @@ export function authenticator(
   };
 }
 
-async function findCallers(db: Db, identities: Identity[]) {
-  const rows = await db
-    .selectFrom('users')
+const readRights = queryOver((db, given: Given<{ id: string }>) =>
+  db
+    .selectFrom(given)
+    .innerJoin('users', 'users.id', 'given.id')
     .leftJoin('signIns', 'signIns.userId', 'users.id')
     .leftJoin('managers', 'managers.userId', 'users.id')
     .select([
@@ -53,14 +55,15 @@ async function findCallers(db: Db, identities: Identity[]) {
       'users.lastSeenAt',
       'signIns.id as signInId',
       'managers.affiliationId as managedId',
-    ])
-    .where(
-      among(
-        'users.id',
-        identities.map(({ userId }) => userId),
-      ),
-    )
-    .execute();
+    ]),
+);
+
+async function findCallers(db: Db, identities: Identity[]) {
+  const userIds = new Set(identities.map(({ userId }) => userId));
+  const rows = await readRights(
+    db,
+    [...userIds].map(id => ({ id })),
+  );
   const rowsByUser = groupBy(rows, ({ id }) => id);
 
   return identities.map(({ userId, signInId }) => {

@@ -1,7 +1,6 @@
 import { MINUTE_MS, SECOND_MS, SILENT_AFTER_MS } from '@geofence/contract';
 import { batched } from '../core/batched';
-import { tableOf } from '../core/database/manyRows';
-import type { Db } from '../core/database/tables';
+import { queryOver, type Given } from '../core/database/manyRows';
 import type { Services } from '../core/services';
 
 const PRECISION_MS = MINUTE_MS;
@@ -48,13 +47,14 @@ export function keepLastSeen({ database, clock, log }: Services) {
   };
 }
 
-const storeSightings = (db: Db, sightings: { id: string; at: number }[]) =>
-  db
-    .updateTable('users')
-    .from(tableOf(sightings).as('seen'))
-    .set(eb => ({ lastSeenAt: eb.ref('seen.at') }))
-    .whereRef('users.id', '=', 'seen.id')
-    .where(eb =>
-      eb('lastSeenAt', 'is', null).or('lastSeenAt', '<', eb.ref('seen.at')),
-    )
-    .execute();
+const storeSightings = queryOver(
+  (db, given: Given<{ id: string; at: number }>) =>
+    db
+      .updateTable('users')
+      .from(given)
+      .set(eb => ({ lastSeenAt: eb.ref('given.at') }))
+      .whereRef('users.id', '=', 'given.id')
+      .where(eb =>
+        eb('lastSeenAt', 'is', null).or('lastSeenAt', '<', eb.ref('given.at')),
+      ),
+);

@@ -1,7 +1,7 @@
 import { queueAlerts } from '../alerts/recipients';
 import type { Change } from '../core/change';
-import { insertRows, tableOf } from '../core/database/manyRows';
-import { bit, type Db } from '../core/database/tables';
+import { insertRows, queryOver, type Given } from '../core/database/manyRows';
+import { bit, type Bit, type Db } from '../core/database/tables';
 import { judge, type Accepted, type Answer } from './judge';
 import type { Report } from './report';
 import { readStandings } from './standing';
@@ -12,7 +12,11 @@ export async function recordReports(change: Change, reports: Report[]) {
   for (const round of rounds(reports)) {
     const found = await readStandings(
       change.db,
-      round.map(({ report }) => report),
+      round.map(({ report: { id, userId, geofenceId } }) => ({
+        id,
+        userId,
+        geofenceId,
+      })),
     );
     const standings = new Map(
       found.map(standing => [standing.userId, standing]),
@@ -96,12 +100,19 @@ async function storePresence(db: Db, accepted: Accepted[]) {
         }
       : [],
   );
-  if (rows.length === 0) {
-    return;
-  }
-  await db
+  await updatePresence(db, rows);
+}
+
+interface NewPresence extends Pick<Report, 'userId' | 'geofenceId' | 'seq'> {
+  inside: Bit;
+  since: number;
+  sortAt: number;
+}
+
+const updatePresence = queryOver((db, given: Given<NewPresence>) =>
+  db
     .updateTable('assignments')
-    .from(tableOf(rows).as('given'))
+    .from(given)
     .set(eb => ({
       inside: eb.ref('given.inside'),
       since: eb.ref('given.since'),
@@ -109,6 +120,5 @@ async function storePresence(db: Db, accepted: Accepted[]) {
       newestSeq: eb.ref('given.seq'),
     }))
     .whereRef('assignments.userId', '=', 'given.userId')
-    .whereRef('assignments.geofenceId', '=', 'given.geofenceId')
-    .execute();
-}
+    .whereRef('assignments.geofenceId', '=', 'given.geofenceId'),
+);

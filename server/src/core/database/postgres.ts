@@ -2,6 +2,7 @@ import { PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import type { Engine } from './engine';
 import { postgresChannel } from './postgresChannel';
+import { preparingPool } from './preparingPool';
 
 const WRITE_LOCK = 0x67656f66;
 const CONNECT_TIMEOUT_MS = 5000;
@@ -39,7 +40,7 @@ export function postgresEngine(databaseUrl: string): Engine {
   pool.on('connect', client => client.on('error', () => {}));
 
   return {
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: preparingPool(pool) }),
     begin: ({ byKey }) => sql.raw(byKey ? BEGIN_BY_KEY : BEGIN),
     textType: sql`text collate "C"`,
     serialKeyType: sql`bigserial primary key`,
