@@ -16,6 +16,24 @@ test('concurrent repeats make one row and one alert', async () => {
   expect(await site.alerts()).toHaveLength(1);
 });
 
+test('an event that cannot be stored leaves no alert and no change of presence', async () => {
+  await site.send('enter', -1000);
+  const { schema } = site.server.database.db;
+  await schema
+    .createIndex('refusing')
+    .on('events')
+    .column('userId')
+    .unique()
+    .execute();
+  expect(await site.outcome('exit')).toBe('internal');
+  expect(types(await site.alerts())).toEqual(['enter']);
+  expect((await site.presence()).inside).toBe(true);
+
+  await schema.dropIndex('refusing').execute();
+  expect(await site.outcome('exit')).toBe('recorded');
+  expect(types(await site.alerts())).toEqual(['enter', 'exit']);
+});
+
 test('only an event over five minutes late is delayed, and it does not alert', async () => {
   expect((await site.send('enter', -300_001)).body.delayed).toBe(true);
   expect((await site.send('exit', -300_000)).body.delayed).toBe(false);

@@ -33,12 +33,7 @@ export async function recordReports(change: Change, reports: Report[]) {
         accepted.push(verdict.accepted);
       }
     }
-    await storeEvents(change.db, accepted);
-    await storePresence(change.db, accepted);
-    await queueAlerts(
-      change,
-      accepted.filter(({ decision }) => decision.alerts),
-    );
+    await store(change, accepted);
   }
   return answers;
 }
@@ -53,6 +48,18 @@ function rounds(reports: Report[]) {
     (all[round] ??= []).push({ report, index });
   });
   return all;
+}
+
+/** The three do not wait for each other, so the alerts are composed while PostgreSQL stores the rest. */
+async function store(change: Change, accepted: Accepted[]) {
+  const alerting = accepted.filter(({ decision }) => decision.alerts);
+  const steps = [
+    queueAlerts(change, alerting),
+    storeEvents(change.db, accepted),
+    storePresence(change.db, accepted),
+  ];
+  // After a failure, a step still under way would write outside the transaction.
+  await Promise.all(steps).finally(() => Promise.allSettled(steps));
 }
 
 async function storeEvents(db: Db, accepted: Accepted[]) {

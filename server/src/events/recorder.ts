@@ -20,11 +20,8 @@ export type Recorder = (batch: Batch) => Promise<Recorded>;
 export const recorderOn =
   (database: Database): Recorder =>
   ({ reports, now }) =>
-    database.write(
-      async db => {
-        const outbox: Push[] = [];
-        const answers = await recordReports({ db, now, outbox }, reports);
-        return { answers, outbox };
-      },
-      { byKey: true },
-    );
+    database.write(async db => {
+      const outbox: Push[] = [];
+      const answers = await recordReports({ db, now, outbox }, reports);
+      return { answers, outbox };
+    });

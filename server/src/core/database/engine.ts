@@ -1,4 +1,5 @@
-import type { Dialect, RawBuilder } from 'kysely';
+import type { RawBuilder } from 'kysely';
+import type { Db } from './tables';
 
 /** Short notes between the server processes that share a database. */
 export interface Channel {
@@ -11,16 +12,13 @@ export interface Channel {
   close(): Promise<void>;
 }
 
-export interface WriteOptions {
-  /** Every query finds a few rows by their keys, so the planner need consider nothing else. */
-  byKey?: boolean;
-}
-
 /** All that differs between SQLite and PostgreSQL. */
 export interface Engine {
-  dialect: Dialect;
+  db: Db;
+  /** Runs `work` with a handle that stays on one connection. */
+  reserve<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
   /** Starts a transaction that holds the database's one write lock. */
-  begin(options: WriteOptions): RawBuilder<unknown>;
+  begin: RawBuilder<unknown>;
   /** Text that compares byte by byte. */
   textType: RawBuilder<unknown>;
   /** A primary key that numbers rows as they are inserted. */

@@ -1,9 +1,9 @@
-import { Kysely, sql, type RawBuilder } from 'kysely';
-import type { Engine, WriteOptions } from './engine';
+import { sql, type RawBuilder } from 'kysely';
+import type { Engine } from './engine';
 import { migrate } from './migrate';
 import { postgresEngine } from './postgres';
 import { sqliteEngine } from './sqlite';
-import type { Db, Tables } from './tables';
+import type { Db } from './tables';
 
 export { databaseFile } from './sqlite';
 
@@ -15,10 +15,7 @@ export interface Database extends Pick<Engine, 'isOutage' | 'openChannel'> {
    * turns, on both engines and across processes, so what `work` reads stays true
    * until it commits.
    */
-  write<Result>(
-    work: (db: Db) => Promise<Result>,
-    options?: WriteOptions,
-  ): Promise<Result>;
+  write<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
   /** Gives a turn to a write on another connection, so that this one never blocks on its lock. */
   inTurn<Result>(work: () => Promise<Result>): Promise<Result>;
   /** Resolves when the writes begun so far have ended. */
@@ -57,7 +54,7 @@ export const connectDatabase = (location: Location) =>
   databaseOn(engineAt(location));
 
 function databaseOn(engine: Engine): Database {
-  const db = new Kysely<Tables>({ dialect: engine.dialect });
+  const { db } = engine;
   let lastWrite: Promise<void> = Promise.resolve();
 
   // Waiting here keeps writers from filling the pool while they wait for the lock.
@@ -71,13 +68,9 @@ function databaseOn(engine: Engine): Database {
     db,
     isOutage: error => error instanceof Outage || engine.isOutage(error),
     openChannel: engine.openChannel,
-    write: (work, options = {}) =>
+    write: work =>
       inTurn(() =>
-        db
-          .connection()
-          .execute(connection =>
-            transact(connection, engine.begin(options), work),
-          ),
+        engine.reserve(connection => transact(connection, engine.begin, work)),
       ),
     inTurn,
     drain: () => lastWrite,

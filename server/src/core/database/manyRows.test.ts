@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { createTestDatabase } from '../../../test/testDatabase';
 import { openDatabase } from '.';
-import { insertRows } from './manyRows';
+import { insertRows, queryOver } from './manyRows';
 
 // As the API's schemas allow: no NUL and no half surrogate.
 const text = fc.oneof(
@@ -29,9 +29,14 @@ const REST = {
   hidden: 0,
 };
 
+let location, db, close;
+beforeEach(async () => {
+  location = await createTestDatabase();
+  ({ db, close } = await openDatabase(location));
+});
+afterEach(() => close().finally(location.remove));
+
 test('rows are stored in order, with each text and number as it was given', async () => {
-  const location = await createTestDatabase();
-  const { db, close } = await openDatabase(location);
   const storesFaithfully = fc.asyncProperty(
     fc.array(event, { maxLength: 40, size: 'max' }),
     async events => {
@@ -49,8 +54,22 @@ test('rows are stored in order, with each text and number as it was given', asyn
       expect(stored).toEqual(events);
     },
   );
-  await fc
-    .assert(storesFaithfully, { seed: 1, numRuns: 50 })
-    .finally(close)
-    .finally(location.remove);
+  await fc.assert(storesFaithfully, { seed: 1, numRuns: 50 });
+});
+
+test('a query over rows answers for the rows of each call', async () => {
+  const echo = queryOver((handle, given) =>
+    handle.selectFrom(given).select('name'),
+  );
+  for (const names of [['a'], [], ['<rows>', '$1', '?']]) {
+    const rows = names.map(name => ({ name }));
+    expect(await echo(db, rows)).toEqual(rows);
+  }
+});
+
+test('a query over rows refuses a parameter, which later calls could not fill', () => {
+  const first = queryOver((handle, given) =>
+    handle.selectFrom(given).select('name').limit(1),
+  );
+  expect(() => first(db, [{ name: 'a' }])).toThrow('no other parameter');
 });

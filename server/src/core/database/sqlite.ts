@@ -2,8 +2,9 @@ import { closeSync, existsSync, mkdirSync, openSync } from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
-import { sql, SqliteDialect } from 'kysely';
+import { Kysely, sql, SqliteDialect } from 'kysely';
 import type { Engine } from './engine';
+import type { Tables } from './tables';
 
 const LOCK_WAIT_MS = 5000;
 const MAX_CACHED_STATEMENTS = 500;
@@ -34,14 +35,19 @@ export function sqliteEngine(dataDir: string): Engine {
   const pageBytes = Number(sqlite.pragma('page_size', { simple: true }));
   sqlite.pragma(`wal_autocheckpoint = ${CHECKPOINT_BYTES / pageBytes}`);
 
-  return {
+  const db = new Kysely<Tables>({
     dialect: new SqliteDialect({
       database: {
         prepare: statementCache(sqlite),
         close: () => sqlite.close(),
       },
     }),
-    begin: () => sql`begin immediate`,
+  });
+
+  return {
+    db,
+    reserve: work => db.connection().execute(work),
+    begin: sql`begin immediate`,
     textType: sql`text`,
     serialKeyType: sql`integer primary key`,
     afterMigration: () => switchToWal(sqlite),
