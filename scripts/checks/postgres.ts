@@ -38,7 +38,7 @@ const idOfNobody = (kind: '-u' | '-g') =>
   Number(execFileSync('id', [kind, 'nobody']));
 
 /** Starts a throwaway cluster on loopback. */
-export async function startPostgres(programs: string) {
+export async function startPostgres(programs: string, { fsync = false } = {}) {
   const cwd = mkdtempSync(join(tmpdir(), 'geofence-postgres-'));
   // PostgreSQL refuses to run as root.
   const user =
@@ -54,7 +54,7 @@ export async function startPostgres(programs: string) {
       ...user,
     });
   const port = await freePort();
-  const options = `-h 127.0.0.1 -p ${port} -k ${cwd} -N 300 -c fsync=off`;
+  const options = `-h 127.0.0.1 -p ${port} -k ${cwd} -N 300 -c fsync=${fsync}`;
   const start = () => run('pg_ctl', 'start', '-l', 'log', '-o', options);
   const crash = () => run('pg_ctl', 'stop', '-m', 'immediate');
 
