@@ -48,6 +48,19 @@ test('saving a member or a fence unchanged, or a limited permission, keeps prese
   });
 });
 
+test('a phone that keeps reporting location off stores nothing more each time', async () => {
+  const storedPauses = () =>
+    site.server.database.db.selectFrom('pauses').selectAll().execute();
+  await site.send('enter');
+  for (const permissionState of ['full', 'none', 'none', 'none']) {
+    site.now += 1000;
+    await site.member.put('/me/device', { permissionState });
+  }
+  expect(await storedPauses()).toMatchObject([{ pausedAt: site.now - 2000 }]);
+  expect(await site.outcome('enter', -500)).toBe('recorded');
+  expect(await site.presence()).toBeNull();
+});
+
 test('a member inside several fences counts once, with the fences listed A to Z', async () => {
   const geofenceIds = [site.fence.id];
   for (const name of ['Gate 10', 'Gate 2', 'annex']) {

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Change } from '../core/change';
 
 /** No exit is made up, and events from before `now` can no longer set presence. */
@@ -7,12 +8,9 @@ export const clearedPresence = (now: number) => ({
   clearedAt: now,
 });
 
+/** Call before the member's permission state becomes `none`. */
 export async function clearPresence({ db, now }: Change, userId: string) {
-  await db
-    .updateTable('assignments')
-    .set(clearedPresence(now))
-    .where('userId', '=', userId)
-    .execute();
+  const at = sql<number>`cast(${now} as bigint)`;
   // A pause of no length, so that a late event is not debounced across the clearing.
   await db
     .insertInto('pauses')
@@ -20,14 +18,19 @@ export async function clearPresence({ db, now }: Change, userId: string) {
     .expression(
       db
         .selectFrom('assignments')
-        .select([
-          'userId',
-          'geofenceId',
-          'clearedAt as pausedAt',
-          'clearedAt as resumedAt',
-        ])
+        .innerJoin('users', 'users.id', 'userId')
+        .select(['userId', 'geofenceId', at.as('pausedAt'), at.as('resumedAt')])
         .where('userId', '=', userId)
-        .where('pausedAt', 'is', null),
+        .where('pausedAt', 'is', null)
+        // A phone that stays off says so at every wake, and one pause covers them all.
+        .where(eb =>
+          eb('permissionState', '<>', 'none').or('since', 'is not', null),
+        ),
     )
+    .execute();
+  await db
+    .updateTable('assignments')
+    .set(clearedPresence(now))
+    .where('userId', '=', userId)
     .execute();
 }

@@ -12,6 +12,9 @@ export async function reportDevice(
 ) {
   const { db, now } = change;
   const { permissionState, pushToken, timeZone } = report;
+  if (permissionState === 'none') {
+    await clearPresence(change, caller.id);
+  }
   await db
     .updateTable('users')
     .set({
@@ -27,9 +30,6 @@ export async function reportDevice(
       .set({ pushToken })
       .where('id', '=', caller.signInId)
       .execute();
-  }
-  if (permissionState === 'none') {
-    await clearPresence(change, caller.id);
   }
   return readUser(db, caller.id);
 }
