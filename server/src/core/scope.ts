@@ -15,8 +15,9 @@ export interface Caller {
 
 /** Operators reach every affiliation, admins those they manage, and members none. */
 export function requireReach(caller: Caller, affiliationIds: string[]) {
+  const managed = new Set(caller.managedAffiliationIds);
   const isReached = (id: string) =>
-    caller.role === 'operator' || caller.managedAffiliationIds.includes(id);
+    caller.role === 'operator' || managed.has(id);
   if (!affiliationIds.every(isReached)) {
     throw outOfScope();
   }

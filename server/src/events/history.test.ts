@@ -72,6 +72,35 @@ test('a member who moved away can be named, for the events they left behind', as
   }
 });
 
+test('pages with fewer rows than the admin has affiliations miss none', async () => {
+  const { server, admin } = site;
+  const minutesAgo = [[1, 2, 3, 9], [], [4, 4], [4, 8], [5], [6, 7, 10]];
+  for (const minutes of minutesAgo) {
+    const { id: affiliationId } = await server.createAffiliation();
+    await server.createAdmin(affiliationId, { phone: admin.user.phone });
+    const fence = await server.createGeofence(admin, { affiliationId });
+    const { phone } = await server.createMember(admin, {
+      affiliationId,
+      geofenceIds: [fence.id],
+    });
+    site.member = await server.signIn(phone);
+    for (const [n, ago] of minutes.toReversed().entries()) {
+      await site.send(n % 2 ? 'exit' : 'enter', -ago * 60_000, {
+        geofenceId: fence.id,
+      });
+    }
+  }
+
+  const paged = [];
+  for (let cursor = ''; cursor !== null;) {
+    const page = await admin.get(`/events?limit=2&cursor=${cursor}`);
+    paged.push(...page.items);
+    cursor = page.nextCursor;
+  }
+  expect(paged).toHaveLength(12);
+  expect(paged).toEqual(await site.history());
+});
+
 test('a fence narrows a member’s or an affiliation’s events, also once it is unassigned', async () => {
   const { server, admin, fence, member } = site;
   const { id: annexId } = await server.createAffiliation('Annex');

@@ -3,11 +3,12 @@ import { among, unindexed } from '../core/database/lists';
 import type { Db } from '../core/database/tables';
 import { wasEverAssigned } from '../geofences/assignments';
 import { affiliationsOfGeofences } from '../geofences/records';
+import { eventsInOrder } from './order';
 
 /** `sortAt`, `seq` and `arrival`. */
-export type Position = [number, number, number];
+type Position = [number, number, number];
 
-export interface HistoryFilter {
+interface HistoryFilter {
   /** Undefined for a member, whose own events are theirs wherever they happened. */
   affiliationIds?: string[];
   userId?: string;
@@ -18,7 +19,10 @@ export interface HistoryFilter {
   count: number;
 }
 
-type Indexed = ['userId' | 'geofenceId' | 'affiliationId', string];
+type Indexed = [
+  'userId' | 'geofenceId' | 'affiliationId',
+  string | Expression<string>,
+];
 
 /** Walks one index backwards for each source and merges the heads, so no range is ever sorted. */
 export async function newestEvents(db: Db, given: HistoryFilter) {
@@ -30,7 +34,9 @@ export async function newestEvents(db: Db, given: HistoryFilter) {
     ? { ...given, affiliationIds: undefined }
     : given;
   const heads = await Promise.all([
-    ...sources(filter).map(source => inPlace(db, filter, source).execute()),
+    ...(await sources(db, filter)).map(source =>
+      inPlace(db, filter, source).execute(),
+    ),
     displaced(db, filter).execute(),
   ]);
   const arrivals = heads
@@ -75,17 +81,39 @@ async function rulesOutItsFence(
 }
 
 /** The narrowest index that the filter allows. */
-function sources({
-  userId,
-  geofenceId,
-  affiliationIds = [],
-}: HistoryFilter): Indexed[] {
+async function sources(db: Db, filter: HistoryFilter): Promise<Indexed[]> {
+  const { userId, geofenceId, affiliationIds = [], count } = filter;
   if (userId) {
     return [['userId', userId]];
   }
-  return geofenceId
-    ? [['geofenceId', geofenceId]]
-    : affiliationIds.map(id => ['affiliationId', id]);
+  if (geofenceId) {
+    return [['geofenceId', geofenceId]];
+  }
+  const ids =
+    affiliationIds.length > count
+      ? await withNewestEvents(db, filter, affiliationIds)
+      : affiliationIds;
+  return ids.map(id => ['affiliationId', id]);
+}
+
+/** A page of 50 rows draws on 50 affiliations at most: those with the latest events. */
+async function withNewestEvents(db: Db, filter: HistoryFilter, ids: string[]) {
+  const newestOfOne = inPlace(db, { ...filter, count: 1 }, [
+    'affiliationId',
+    sql.ref('affiliations.id'),
+  ])
+    .clearSelect()
+    .select('arrival');
+  const newestOfEach = db
+    .selectFrom('affiliations')
+    .select(newestOfOne.as('arrival'))
+    .where(among('id', ids));
+  const rows = await eventsInOrder(db, 'desc')
+    .limit(filter.count)
+    .select('affiliationId')
+    .where('arrival', 'in', newestOfEach)
+    .execute();
+  return rows.map(({ affiliationId }) => affiliationId);
 }
 
 const isBefore = (position: Position) =>
@@ -126,13 +154,9 @@ function matching(
     ([column, ids]): Expression<SqlBool> | [] =>
       ids && column !== walked ? unindexed(among(column, ids)) : [],
   );
-  return db
-    .selectFrom('events')
+  return eventsInOrder(db, 'desc')
+    .limit(count)
     .select(['sortAt', 'seq', 'arrival'])
     .where('hidden', '=', sql.lit(0))
-    .where(eb => eb.and(conditions))
-    .orderBy('sortAt', 'desc')
-    .orderBy('seq', 'desc')
-    .orderBy('arrival', 'desc')
-    .limit(count);
+    .where(eb => eb.and(conditions));
 }

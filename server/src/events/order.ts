@@ -4,14 +4,19 @@ import type { Db } from '../core/database/tables';
 import { NO_SEQ, type Report } from './report';
 import type { Standing } from './standing';
 
-const eventsOf = (db: Db, userId: string, direction: 'asc' | 'desc') =>
+type Direction = 'asc' | 'desc';
+
+export const eventsInOrder = (db: Db, direction: Direction) =>
   db
     .selectFrom('events')
-    .select(['arrival', 'sortAt', 'type', 'hidden'])
-    .where('userId', '=', userId)
     .orderBy('sortAt', direction)
     .orderBy('seq', direction)
-    .orderBy('arrival', direction)
+    .orderBy('arrival', direction);
+
+const eventsOf = (db: Db, userId: string, direction: Direction) =>
+  eventsInOrder(db, direction)
+    .select(['arrival', 'sortAt', 'type', 'hidden'])
+    .where('userId', '=', userId)
     .limit(1);
 
 /**
@@ -28,7 +33,7 @@ export async function sortTime(db: Db, report: Report, standing: Standing) {
     return Math.max(occurredAt, lastSortAt);
   }
 
-  const numbered = (direction: 'asc' | 'desc') =>
+  const numbered = (direction: Direction) =>
     eventsOf(db, userId, direction)
       .where('signInId', '=', signInId)
       .where('seq', '>', NO_SEQ);
@@ -52,7 +57,7 @@ export async function neighbours(
   { userId, geofenceId, seq }: Report,
   sortAt: number,
 ) {
-  const beside = (direction: 'asc' | 'desc', comparison: '<=' | '>') =>
+  const beside = (direction: Direction, comparison: '<=' | '>') =>
     eventsOf(db, userId, direction)
       .where(eb => unindexed(eb('geofenceId', '=', geofenceId)))
       .where(
