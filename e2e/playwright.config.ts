@@ -1,12 +1,5 @@
-import { existsSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
 import { defineConfig } from '@playwright/test';
-
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
-const onPath = (process.env.PATH ?? '')
-  .split(delimiter)
-  .flatMap(folder => NAMES.map(name => join(folder, name)))
-  .find(existsSync);
+import { findChromium } from '../scripts/checks/findChromium';
 
 // A zone in which it is about noon, so that "today" lasts for the whole run.
 const hoursPastNoon = new Date().getUTCHours() - 12;
@@ -26,7 +19,7 @@ export default defineConfig({
     timezoneId,
     actionTimeout: 15_000,
     launchOptions: {
-      executablePath: process.env.CHROMIUM_PATH || onPath,
+      executablePath: findChromium(),
       args: [
         '--disable-gpu',
         '--disable-quic',

@@ -1,7 +1,7 @@
 import { WEB_BUILD_DIR } from '../../server/src/packageFiles';
 import { announce } from '../run.mjs';
-import { findChromium } from './chromium';
 import { findPostgres, startPostgres } from './postgres';
+import { requireChromium } from './requireChromium';
 import { runCheck, runJest, runPlaywright, type Tally } from './runners';
 
 async function testOnPostgres() {
@@ -28,7 +28,7 @@ const STEPS = {
   'Server tests on PostgreSQL': testOnPostgres,
   'Phone builds': () => runCheck('check:native'),
   'Browser tests': () =>
-    runPlaywright({ CHROMIUM_PATH: findChromium(), WEB_DIR: WEB_BUILD_DIR }),
+    runPlaywright({ CHROMIUM_PATH: requireChromium(), WEB_DIR: WEB_BUILD_DIR }),
 };
 
 const inWords = ({ passed, failed }: Tally) =>

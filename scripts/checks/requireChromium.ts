@@ -1,16 +1,6 @@
 import { existsSync } from 'node:fs';
-import { chromium } from '@playwright/test';
 import { announce, npm, succeeds } from '../run.mjs';
-import { onPath } from './onPath';
-
-const NAMES = [
-  'chromium',
-  'chromium-browser',
-  'google-chrome',
-  'google-chrome-stable',
-  'chrome',
-  'chrome.exe',
-];
+import { findChromium } from './findChromium';
 
 function installFromApt() {
   const env = { ...process.env, DEBIAN_FRONTEND: 'noninteractive' };
@@ -21,18 +11,15 @@ function installFromApt() {
   );
 }
 
-const find = () =>
-  [...onPath(NAMES), chromium.executablePath()].find(existsSync);
-
 /** The path of a Chromium or Chrome, which is installed if the machine has none. */
-export function findChromium() {
-  if (!process.env.CHROMIUM_PATH && !find()) {
+export function requireChromium() {
+  if (!findChromium()) {
     announce('Installing Chromium');
     if (!installFromApt()) {
       npm(['exec', '--no', '--', 'playwright', 'install', 'chromium']);
     }
   }
-  const path = process.env.CHROMIUM_PATH || find();
+  const path = findChromium();
   if (!path || !existsSync(path)) {
     throw new Error('Set CHROMIUM_PATH to the path of Chromium or Chrome');
   }
