@@ -9,6 +9,7 @@ import {
   heading,
   openTab,
   rows,
+  scrollUntil,
 } from './steps';
 
 test('groups events by day, marks them, and filters by geofence', async ({
@@ -37,6 +38,38 @@ test('groups events by day, marks them, and filters by geofence', async ({
 
   await button(app, 'Reset filters').click();
   await expect(rows(app, 'event')).toHaveText([/Yard/, /Depot/]);
+});
+
+test('alerts leave a long history alone until its reader is back at the top', async ({
+  server,
+  admin,
+  app,
+}) => {
+  const fence = await server.createGeofence(admin);
+  const earlier = await reportingMember(server, admin, 'Member 1', fence);
+  const latest = await reportingMember(server, admin, 'Member 2', fence);
+  await earlier.crossOften(250, HOUR_MS);
+  let laterPages = 0;
+  app.on('request', request => {
+    laterPages += Number(request.url().includes('cursor='));
+  });
+
+  await openTab(app, 'History');
+  await expect(button(app, 'Load more')).toBeAttached();
+  await scrollUntil(app, 'event-list', async () =>
+    expect(await button(app, 'Load more').count()).toBe(0),
+  );
+  laterPages = 0;
+  const acknowledged = app.waitForResponse('**/me/messages/ack');
+  await latest.cross();
+  await acknowledged;
+  // The filters' own list reloads at the same moment as the events would.
+  await app.waitForResponse('**/geofences');
+
+  await app.getByTestId('event-list').evaluate(list => (list.scrollTop = 0));
+  await latest.cross();
+  await expect(rows(app, 'event', 'Member 2')).toHaveCount(2);
+  expect(laterPages).toBe(0);
 });
 
 test('takes 92 typed days, and says what is wrong with other dates', async ({

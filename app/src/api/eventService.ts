@@ -6,9 +6,8 @@ export type EventFilter = Omit<HistoryQuery, 'cursor' | 'limit'>;
 
 export const { useEventsInfiniteQuery } = serverCache.injectEndpoints({
   endpoints: build => ({
-    events: build.infiniteQuery<Page<CrossingEvent>, EventFilter, string>({
-      ...pagedBy('/events'),
-      providesTags: ['Event'],
-    }),
+    events: build.infiniteQuery<Page<CrossingEvent>, EventFilter, string>(
+      pagedBy('/events'),
+    ),
   }),
 });

@@ -16,6 +16,6 @@ const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiFailure> = (
 export const serverCache = createApi({
   reducerPath: 'serverCache',
   baseQuery,
-  tagTypes: ['Admin', 'Affiliation', 'AlertPref', 'Event', 'Geofence', 'User'],
+  tagTypes: ['Admin', 'Affiliation', 'AlertPref', 'Geofence', 'User'],
   endpoints: () => ({}),
 });

@@ -2,24 +2,43 @@ import { SECOND_MS } from '@geofence/contract';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { AppState } from 'react-native';
+import { useRuntime } from './useRuntime';
 
-const POLL_MS = 15 * SECOND_MS;
+const LONGEST_GAP_MS = 15 * SECOND_MS;
+/** At the start of a shift, alerts come several to the second. */
+const SHORTEST_GAP_MS = 2 * SECOND_MS;
 
 /**
- * Reloads when the screen comes into view, and at intervals while it stays there.
+ * Reloads when the screen comes into view, then after each message and at intervals.
  * Delayed, initial and muted events change what is shown without sending an alert.
  */
 export function useLiveRefresh(refetch: () => unknown) {
+  const { push } = useRuntime();
   useFocusEffect(
     useCallback(() => {
-      const refresh = () => AppState.currentState !== 'background' && refetch();
+      let timer: ReturnType<typeof setTimeout>;
+      let refreshedAt = 0;
+
+      function refreshAfter(gapMs: number) {
+        clearTimeout(timer);
+        timer = setTimeout(refresh, refreshedAt + gapMs - performance.now());
+      }
+      function refresh() {
+        refreshedAt = performance.now();
+        refreshAfter(LONGEST_GAP_MS);
+        if (AppState.currentState !== 'background') {
+          refetch();
+        }
+      }
+
       refresh();
-      const timer = setInterval(refresh, POLL_MS);
       const appState = AppState.addEventListener('change', refresh);
+      const stopListening = push.onMessage(() => refreshAfter(SHORTEST_GAP_MS));
       return () => {
-        clearInterval(timer);
+        clearTimeout(timer);
         appState.remove();
+        stopListening();
       };
-    }, [refetch]),
+    }, [push, refetch]),
   );
 }

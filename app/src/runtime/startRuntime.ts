@@ -1,5 +1,4 @@
 import { createClient, type ApiClient } from '../api/client';
-import { serverCache } from '../api/serverCache';
 import { createTransport } from '../api/transport';
 import type { Device, PermissionName } from '../device/types';
 import { createMonitor, type Trigger } from '../monitoring/monitor';
@@ -75,9 +74,6 @@ export function startRuntime(device: Device): Runtime {
     if (message.kind === 'reload') {
       void wake('reload');
     }
-    store.dispatch(
-      serverCache.util.invalidateTags(['Affiliation', 'Event', 'User']),
-    );
   });
 
   void (device.lifecycle.isRunningFreely()

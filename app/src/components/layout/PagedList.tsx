@@ -16,7 +16,7 @@ interface Props<Item> extends Omit<
 /** A list that loads its next page as the end comes into view. */
 export function PagedList<Item>({ pages, renderRow, ...list }: Props<Item>) {
   const { t } = useTranslation();
-  const { query, items, loadMore } = pages;
+  const { query, items, loadMore, onScroll } = pages;
   // For a page that failed, and for people who do not scroll with a finger.
   const more = (
     <Button
@@ -35,6 +35,7 @@ export function PagedList<Item>({ pages, renderRow, ...list }: Props<Item>) {
           data={items}
           renderItem={({ item, index }) => renderRow(item, items[index - 1])}
           onEndReached={query.error ? undefined : loadMore}
+          onScroll={onScroll}
           onEndReachedThreshold={1}
           ListFooterComponent={query.hasNextPage ? more : null}
         />
