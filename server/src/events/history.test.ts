@@ -44,6 +44,20 @@ test('today’s pages carry on past midnight', async () => {
   expect(await site.history()).toEqual([]);
 });
 
+test('an event that its seq puts out of place keeps the day of its own time', async () => {
+  const hoursAgo = [26, 27, 2, 25, 3, 1];
+  for (const [seq, hours] of hoursAgo.entries()) {
+    await site.send(seq % 2 ? 'exit' : 'enter', -hours * 3_600_000, { seq });
+  }
+  const listed = async query =>
+    (await site.history(query)).map(
+      row => (site.now - Date.parse(row.occurredAt)) / 3_600_000,
+    );
+  expect(await listed('')).toEqual([1, 3, 2]);
+  expect(await listed('to=2030-06-14')).toEqual([25, 27, 26]);
+  expect(await listed('from=2030-06-14')).toEqual(hoursAgo.toReversed());
+});
+
 test('a member who moved away can be named, for the events they left behind', async () => {
   const { server, member } = site;
   const stayer = await server.createAdmin(site.affiliationId);

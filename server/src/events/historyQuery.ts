@@ -119,6 +119,11 @@ async function withNewestEvents(db: Db, filter: HistoryFilter, ids: string[]) {
 const isBefore = (position: Position) =>
   sql<boolean>`("sortAt", seq, arrival) < (${sql.join(position)})`;
 
+const isWithinDays = (
+  time: 'occurredAt' | 'sortAt',
+  { start, end }: HistoryFilter,
+) => sql<boolean>`${sql.ref(time)} between ${start} and ${end - 1}`;
+
 function inPlace(db: Db, filter: HistoryFilter, [column, id]: Indexed) {
   const { start, end, before } = filter;
   // One upper bound, so that a deep page starts its walk at the cursor.
@@ -126,17 +131,17 @@ function inPlace(db: Db, filter: HistoryFilter, [column, id]: Indexed) {
     before && before[0] < end ? before : [end, Number.MIN_SAFE_INTEGER, 0];
   return matching(db, filter, column)
     .where(column, '=', id)
-    .where('displaced', '<>', 1)
+    .where(unindexed(isWithinDays('occurredAt', filter)))
     .where('sortAt', '>=', start)
     .where(isBefore(upper));
 }
 
-/** The few events that a wrong clock put out of place still belong to the day of their own time. */
+/** An event that a wrong clock sorted outside these days still belongs to the day of its own time. */
 function displaced(db: Db, filter: HistoryFilter) {
   const query = matching(db, filter)
     .where('displaced', '=', sql.lit(1))
-    .where('occurredAt', '>=', filter.start)
-    .where('occurredAt', '<', filter.end);
+    .where(isWithinDays('occurredAt', filter))
+    .where(eb => eb.not(isWithinDays('sortAt', filter)));
   return filter.before ? query.where(isBefore(filter.before)) : query;
 }
 
