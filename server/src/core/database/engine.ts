@@ -28,4 +28,5 @@ export interface Engine {
   /** Whether an error is the database being full, busy or away, rather than a fault in a query. */
   isOutage(error: unknown): boolean;
   openChannel?(): Channel;
+  close(): unknown;
 }

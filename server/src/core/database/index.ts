@@ -54,7 +54,6 @@ export const connectDatabase = (location: Location) =>
   databaseOn(engineAt(location));
 
 function databaseOn(engine: Engine): Database {
-  const { db } = engine;
   let lastWrite: Promise<void> = Promise.resolve();
 
   // Waiting here keeps writers from filling the pool while they wait for the lock.
@@ -65,7 +64,7 @@ function databaseOn(engine: Engine): Database {
   };
 
   return {
-    db,
+    db: engine.db,
     isOutage: error => error instanceof Outage || engine.isOutage(error),
     openChannel: engine.openChannel,
     write: work =>
@@ -76,7 +75,7 @@ function databaseOn(engine: Engine): Database {
     drain: () => lastWrite,
     async close() {
       await lastWrite;
-      await db.destroy();
+      await engine.close();
     },
   };
 }

@@ -43,6 +43,7 @@ export function postgresEngine(databaseUrl: string): Engine {
     serialKeyType: sql`bigserial primary key`,
     isOutage,
     openChannel: () => postgresChannel(config, pool),
+    close: () => pool.end(),
   };
 }
 

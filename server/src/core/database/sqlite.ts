@@ -35,12 +35,10 @@ export function sqliteEngine(dataDir: string): Engine {
   const pageBytes = Number(sqlite.pragma('page_size', { simple: true }));
   sqlite.pragma(`wal_autocheckpoint = ${CHECKPOINT_BYTES / pageBytes}`);
 
+  const close = () => sqlite.close();
   const db = new Kysely<Tables>({
     dialect: new SqliteDialect({
-      database: {
-        prepare: statementCache(sqlite),
-        close: () => sqlite.close(),
-      },
+      database: { prepare: statementCache(sqlite), close },
     }),
   });
 
@@ -52,6 +50,7 @@ export function sqliteEngine(dataDir: string): Engine {
     serialKeyType: sql`integer primary key`,
     afterMigration: () => switchToWal(sqlite),
     isOutage: error => OUTAGE.test(sqliteCode(error)),
+    close,
   };
 }
 
