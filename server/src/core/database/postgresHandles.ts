@@ -12,8 +12,12 @@ const nameOf = (text: string) =>
   takesManyRows(text) ? hash('sha256', text, 'base64url') : undefined;
 
 function preparing(client: pg.PoolClient, release = client.release) {
+  // Queries behind a failed one would only say that their transaction is aborted.
+  let firstError: unknown;
   const query = (text: string, values: unknown[]): unknown =>
-    client.query({ text, values, name: nameOf(text) });
+    client.query({ text, values, name: nameOf(text) }).catch(error => {
+      throw (firstError ??= error);
+    });
   return { query, release } as PostgresPoolClient;
 }
 
