@@ -77,7 +77,7 @@ describe('secrets', () => {
   });
 });
 
-test('ids are UUIDs even though Hermes has no crypto', () => {
+test('ids are time-ordered UUIDs even though Hermes has no crypto', () => {
   const { crypto } = globalThis;
   Object.defineProperty(globalThis, 'crypto', {
     value: undefined,
@@ -90,7 +90,7 @@ test('ids are UUIDs even though Hermes has no crypto', () => {
   Object.assign(globalThis, { RN$Bridgeless: undefined, crypto });
 
   expect(id).toMatch(
-    /^[\da-f]{8}-[\da-f]{4}-4[\da-f]{3}-[89ab][\da-f]{3}-[\da-f]{12}$/,
+    /^[\da-f]{8}-[\da-f]{4}-7[\da-f]{3}-[89ab][\da-f]{3}-[\da-f]{12}$/,
   );
   expect(phone.called('getRandomBase64')).toHaveLength(1);
 });
