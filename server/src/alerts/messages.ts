@@ -8,7 +8,7 @@ import {
 import { sql } from 'kysely';
 import type { Change } from '../core/change';
 import { among } from '../core/database/lists';
-import { insertRows, queryOver, type Given } from '../core/database/manyRows';
+import { insertRows, queryOverIds } from '../core/database/manyRows';
 import type { Db } from '../core/database/tables';
 import { pageOf } from '../core/paging';
 import type { DeviceToken, Push } from '../core/pushGateway';
@@ -48,16 +48,17 @@ export async function queueMessages(
   messages.forEach(message => outbox.push(message));
 }
 
-const deleteReloads = queryOver((db, given: Given<DeviceToken>) =>
+const deleteReloads = queryOverIds((db, given) =>
   db
     .deleteFrom('messages')
-    .where('signInId', 'in', db.selectFrom(given).select('given.signInId'))
+    .where('signInId', 'in', db.selectFrom(given).select('given.id'))
     .where('kind', '=', sql.lit('reload')),
 );
 
 /** A device keeps one reload. It gets a new id, so that acknowledging the last one does not drop it. */
 export async function queueReloads(change: Change, devices: DeviceToken[]) {
-  await deleteReloads(change.db, devices);
+  const signInIds = devices.map(({ signInId }) => signInId);
+  await deleteReloads(change.db, signInIds);
   await queueMessages(
     change,
     devices.map(token => ({

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Change } from '../core/change';
 import { timestamp } from '../core/clock';
 import { groupBy } from '../core/database/lists';
-import { queryOver, type Given } from '../core/database/manyRows';
+import { queryOverIds } from '../core/database/manyRows';
 import { wallClock } from '../core/zones';
 import { newMessageId, queueMessages, type OutgoingMessage } from './messages';
 
@@ -14,7 +14,7 @@ export interface Crossing {
   geofenceName: string;
 }
 
-const readAdminDevices = queryOver((db, given: Given<{ id: string }>) =>
+const readAdminDevices = queryOverIds((db, given) =>
   db
     .selectFrom(given)
     .innerJoin('managers', 'managers.affiliationId', 'given.id')
@@ -29,11 +29,8 @@ const readAdminDevices = queryOver((db, given: Given<{ id: string }>) =>
 /** Queues an alert for each device of each admin who wants it now. */
 export async function queueAlerts(change: Change, crossings: Crossing[]) {
   const { db, now } = change;
-  const affiliationIds = new Set(crossings.map(each => each.affiliationId));
-  const devices = await readAdminDevices(
-    db,
-    [...affiliationIds].map(id => ({ id })),
-  );
+  const affiliationIds = crossings.map(each => each.affiliationId);
+  const devices = await readAdminDevices(db, affiliationIds);
   const listening = groupBy(
     devices.filter(device => !isQuiet(device, now)),
     ({ affiliationId }) => affiliationId,

@@ -1,7 +1,7 @@
 import type { FastifyRequest } from 'fastify';
 import { batched } from '../core/batched';
 import { groupBy } from '../core/database/lists';
-import { queryOver, type Given } from '../core/database/manyRows';
+import { queryOverIds } from '../core/database/manyRows';
 import type { Db } from '../core/database/tables';
 import type { Caller } from '../core/scope';
 import type { Services } from '../core/services';
@@ -39,7 +39,7 @@ export function authenticator(
   };
 }
 
-const readRights = queryOver((db, given: Given<{ id: string }>) =>
+const readRights = queryOverIds((db, given) =>
   db
     .selectFrom(given)
     .innerJoin('users', 'users.id', 'given.id')
@@ -59,11 +59,8 @@ const readRights = queryOver((db, given: Given<{ id: string }>) =>
 );
 
 async function findCallers(db: Db, identities: Identity[]) {
-  const userIds = new Set(identities.map(({ userId }) => userId));
-  const rows = await readRights(
-    db,
-    [...userIds].map(id => ({ id })),
-  );
+  const userIds = identities.map(({ userId }) => userId);
+  const rows = await readRights(db, userIds);
   const rowsByUser = groupBy(rows, ({ id }) => id);
 
   return identities.map(({ userId, signInId }) => {

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { queryOver, type Given } from '../core/database/manyRows';
+import { eventsInOrder } from './order';
 import type { Report } from './report';
 
 export type Standing = Awaited<ReturnType<typeof readStandings>>[number];
@@ -22,14 +23,12 @@ export const readStandings = queryOver(
           .onRef('repeated.userId', '=', 'given.userId'),
       )
       .leftJoin('events as last', join =>
-        join.on('last.arrival', '=', eb =>
-          eb
-            .selectFrom('events')
-            .select('events.arrival')
-            .whereRef('events.userId', '=', 'given.userId')
-            .orderBy('events.sortAt', 'desc')
-            .orderBy('events.seq', 'desc')
-            .orderBy('events.arrival', 'desc')
+        join.on(
+          'last.arrival',
+          '=',
+          eventsInOrder(db, 'desc')
+            .select('arrival')
+            .where('userId', '=', sql.ref<string>('given.userId'))
             .limit(sql.lit(1)),
         ),
       )

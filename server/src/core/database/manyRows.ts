@@ -30,6 +30,18 @@ export function queryOver<Row extends object, Result>(
   };
 }
 
+/** A `queryOver` the distinct ids of each call, as `given.id`. */
+export function queryOverIds<Result>(
+  build: (db: Db, given: Given<{ id: string }>) => Compilable<Result>,
+) {
+  const run = queryOver(build);
+  return (db: Db, ids: string[]) =>
+    run(
+      db,
+      [...new Set(ids)].map(id => ({ id })),
+    );
+}
+
 function textOf(query: Compilable) {
   const compiled = query.compile();
   if (compiled.parameters.length > 0) {
