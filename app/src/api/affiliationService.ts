@@ -1,7 +1,7 @@
 import type {
   Affiliation,
-  AffiliationInput,
   CountedAffiliation,
+  NewAffiliation,
   PersonInput,
   User,
 } from '@geofence/contract';
@@ -43,7 +43,7 @@ export const {
         query: id => ({ url: `/affiliations/${id}` }),
         providesTags: ['Affiliation'],
       }),
-      saveAffiliation: build.mutation<Affiliation, Saving<AffiliationInput>>({
+      saveAffiliation: build.mutation<Affiliation, Saving<NewAffiliation>>({
         query: saving => saveRequest('/affiliations', saving),
         invalidatesTags: ['Affiliation'],
       }),

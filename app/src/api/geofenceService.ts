@@ -1,4 +1,4 @@
-import type { Geofence, GeofenceInput, Place } from '@geofence/contract';
+import type { Geofence, NewGeofence, Place } from '@geofence/contract';
 import {
   itemsOf,
   listRequest,
@@ -29,7 +29,7 @@ export const {
       query: q => listRequest('/geocode', { q }),
       transformResponse: itemsOf<Place>,
     }),
-    saveGeofence: build.mutation<Geofence, Saving<GeofenceInput>>({
+    saveGeofence: build.mutation<Geofence, Saving<NewGeofence>>({
       query: saving => saveRequest('/geofences', saving),
       invalidatesTags: ['Geofence'],
     }),

@@ -30,6 +30,8 @@ export const geofenceSchema = centreSchema.shape({
   active: flag,
 });
 
+export const newGeofenceSchema = geofenceSchema.shape({ draftId: id });
+
 export const geofenceListSchema = object({ affiliationId: id });
 
 export const geocodeSchema = object({
@@ -37,3 +39,4 @@ export const geocodeSchema = object({
 });
 
 export type GeofenceInput = InferType<typeof geofenceSchema>;
+export type NewGeofence = InferType<typeof newGeofenceSchema>;

@@ -1,11 +1,15 @@
-import { randomUUID } from 'node:crypto';
-import type { Affiliation, AffiliationInput } from '@geofence/contract';
+import type {
+  Affiliation,
+  AffiliationInput,
+  NewAffiliation,
+} from '@geofence/contract';
 import type { Change } from '../core/change';
 import { timestamp } from '../core/clock';
 import { among } from '../core/database/lists';
 import type { Db } from '../core/database/tables';
-import { notFound } from '../core/errors';
+import { archived, notFound } from '../core/errors';
 import { byName } from '../core/paging';
+import { recordId } from '../core/recordId';
 import { updateMonitoring } from '../geofences/monitoring';
 
 /** These affiliations, or else all, A to Z. */
@@ -24,11 +28,19 @@ export const readAffiliation = async (db: Db, id: string) =>
   (await listAffiliations(db, [id]))[0] ?? notFound('affiliation');
 
 export async function createAffiliation(
-  { db, now }: Change,
-  { name, status = 'active' }: AffiliationInput,
+  change: Change,
+  { draftId, name, status = 'active' }: NewAffiliation,
   createdBy: string,
 ) {
-  const id = randomUUID();
+  const { db, now } = change;
+  const id = recordId(createdBy, draftId);
+  const [earlier] = await listAffiliations(db, [id]);
+  if (earlier?.status === 'archived') {
+    throw archived();
+  }
+  if (earlier) {
+    return changeAffiliation(change, id, { name, status });
+  }
   await db
     .insertInto('affiliations')
     .values({ id, name, status, createdAt: now, createdBy })

@@ -1,4 +1,9 @@
-import { affiliationSchema, fields, personSchema } from '@geofence/contract';
+import {
+  affiliationSchema,
+  fields,
+  newAffiliationSchema,
+  personSchema,
+} from '@geofence/contract';
 import { wholeList } from '../core/paging';
 import { idParams, scopedRoute } from '../core/route';
 import { inviteAdmin, listAdmins, withdrawAdmin } from './admins';
@@ -37,7 +42,7 @@ export const affiliationRoutes = [
     summary: 'Create an affiliation',
     access: ['operator'],
     status: 201,
-    body: affiliationSchema,
+    body: newAffiliationSchema,
     scope: () => [],
     handle: context =>
       createAffiliation(context, context.body, context.caller.id),

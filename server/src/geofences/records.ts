@@ -1,8 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import {
   DEFAULT_RADIUS_M,
   type Geofence,
-  type GeofenceInput,
+  type NewGeofence,
 } from '@geofence/contract';
 import type { Selectable } from 'kysely';
 import type { Change } from '../core/change';
@@ -10,6 +9,8 @@ import { timestamp } from '../core/clock';
 import { among } from '../core/database/lists';
 import { bit, type Db, type Tables } from '../core/database/tables';
 import { notFound } from '../core/errors';
+import { recordId } from '../core/recordId';
+import { updateMonitoring } from './monitoring';
 
 export const toGeofence = (row: Selectable<Tables['geofences']>): Geofence => ({
   id: row.id,
@@ -49,14 +50,19 @@ export async function affiliationsOfGeofences(
 }
 
 export async function createGeofence(
-  { db, now }: Change,
-  input: GeofenceInput,
+  change: Change,
+  { draftId, ...input }: NewGeofence,
 ) {
+  const { db, now } = change;
   const { radiusM = DEFAULT_RADIUS_M, active = true } = input;
-  const id = randomUUID();
+  const id = recordId(input.affiliationId, draftId);
+  const values = { ...input, radiusM, active: bit(active), updatedAt: now };
   await db
     .insertInto('geofences')
-    .values({ ...input, id, radiusM, active: bit(active), updatedAt: now })
+    .values({ ...values, id })
+    .onConflict(conflict => conflict.column('id').doUpdateSet(values))
     .execute();
+  // A draft sent again may have been assigned since.
+  await updateMonitoring(change, { geofenceId: id });
   return readGeofence(db, id);
 }

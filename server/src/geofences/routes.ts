@@ -1,6 +1,7 @@
 import {
   geofenceListSchema,
   geofenceSchema,
+  newGeofenceSchema,
   type AssignmentsReply,
 } from '@geofence/contract';
 import { readAffiliation } from '../affiliations/records';
@@ -64,7 +65,7 @@ export const geofenceRoutes = ({ database }: Services) => [
     summary: 'Create a geofence',
     access: ['admin'],
     status: 201,
-    body: geofenceSchema,
+    body: newGeofenceSchema,
     scope: ({ body }) => [body.affiliationId],
     handle: context => createGeofence(context, context.body),
   }),

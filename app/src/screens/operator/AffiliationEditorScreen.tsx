@@ -16,6 +16,7 @@ import {
 import { NameField } from '../../components/forms/NameField';
 import { Group } from '../../components/layout/Group';
 import { Screen } from '../../components/layout/Screen';
+import { useDraftId } from '../../hooks/useDraftId';
 import { useEditor } from '../../hooks/useEditor';
 import type { OperatorProps } from '../../navigation/routes';
 import { AdminList } from './AdminList';
@@ -56,14 +57,15 @@ function AffiliationForm({
 }: Pick<Props, 'navigation'> & { affiliation?: Affiliation }) {
   const { t } = useTranslation();
   const [saveAffiliation] = useSaveAffiliationMutation();
+  const draftId = useDraftId();
   const { control, submit, leave, status } = useEditor(affiliationSchema, {
     name: affiliation?.name ?? '',
   });
 
-  const save = submit(async data => {
+  const save = submit(async values => {
     const { id, name } = await saveAffiliation({
       id: affiliation?.id,
-      data,
+      data: affiliation ? values : { ...values, draftId },
     }).unwrap();
     showToast(t('console.saved', { name }));
     // A new affiliation stays open, since its first admin is the next thing it needs.

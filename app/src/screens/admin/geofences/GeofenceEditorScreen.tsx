@@ -17,6 +17,7 @@ import { FormSwitch } from '../../../components/forms/FormSwitch';
 import { NameField } from '../../../components/forms/NameField';
 import { Group } from '../../../components/layout/Group';
 import type { Point } from '../../../device/types';
+import { useDraftId } from '../../../hooks/useDraftId';
 import { useEditor } from '../../../hooks/useEditor';
 import type { AdminProps } from '../../../navigation/routes';
 import { DeleteButton } from '../DeleteButton';
@@ -45,13 +46,14 @@ function GeofenceForm(props: { affiliationId: string; fence?: Geofence }) {
   const { affiliationId, fence } = props;
   const [saveGeofence] = useSaveGeofenceMutation();
   const [deleteGeofence] = useDeleteGeofenceMutation();
+  const draftId = useDraftId();
   const { form, control, submit, leave, status } = useEditor(
     geofenceSchema,
     geofenceValues(affiliationId, fence),
   );
 
   const save = submit(async (values, changes) => {
-    const data = fence ? changes : values;
+    const data = fence ? changes : { ...values, draftId };
     const { name } = await saveGeofence({ id: fence?.id, data }).unwrap();
     showToast(t('console.saved', { name }));
     leave();
